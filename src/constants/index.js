@@ -1,0 +1,5 @@
+export * from './catalogue';
+export * from './colors';
+export * from './layout';
+export * from './orderStatus';
+export * from './typography';

@@ -1,0 +1,1 @@
+"""The Karatline catalogue and trade-ordering API."""

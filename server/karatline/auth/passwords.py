@@ -1,0 +1,47 @@
+"""Password rules and hashing. bcrypt is slow by design, so it runs off the event loop."""
+
+from typing import Annotated
+
+import bcrypt
+from fastapi.concurrency import run_in_threadpool
+from pydantic import AfterValidator, BeforeValidator, WithJsonSchema
+
+from karatline.schemas import reject_unstorable_text
+
+BCRYPT_ROUNDS = 12
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_BYTES = 72
+
+
+def check_password_length(password: str) -> str:
+    if len(password) < MIN_PASSWORD_LENGTH:
+        raise ValueError(f"Use at least {MIN_PASSWORD_LENGTH} characters")
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        raise ValueError(f"Too long: the maximum length is {MAX_PASSWORD_BYTES} bytes")
+    return password
+
+
+Password = Annotated[str, BeforeValidator(reject_unstorable_text)]
+NewPassword = Annotated[
+    Password,
+    AfterValidator(check_password_length),
+    WithJsonSchema(
+        {"type": "string", "minLength": MIN_PASSWORD_LENGTH, "maxLength": MAX_PASSWORD_BYTES}
+    ),
+]
+
+
+async def hash_password(password: str) -> str:
+    salt = bcrypt.gensalt(BCRYPT_ROUNDS)
+    return (await run_in_threadpool(bcrypt.hashpw, password.encode(), salt)).decode()
+
+
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    """Check `password`. Without a `password_hash` it fails, after the same amount of work."""
+    password_bytes = password.encode()
+    if len(password_bytes) > MAX_PASSWORD_BYTES:
+        return False
+    if password_hash is None:
+        await hash_password(password)
+        return False
+    return await run_in_threadpool(bcrypt.checkpw, password_bytes, password_hash.encode())

@@ -1,0 +1,104 @@
+"""The connection pool, the request's transaction and helpers shared by the table models."""
+
+import pkgutil
+from collections.abc import AsyncIterator, Mapping, Sequence
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+from enum import StrEnum
+from importlib import import_module
+from typing import Annotated, Any
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, CursorResult, Enum, Executable, MetaData, make_url
+from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+import karatline
+from karatline.settings import DatabaseSettings
+
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    """A connection pool. A lost connection fails its request and replaces the whole pool."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(
+            build_engine_url(settings.database_url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            # Bound values include contact details, which must stay out of logged exceptions.
+            hide_parameters=True,
+            # Prepared statements switch to generic plans, which ignore the search indexes.
+            connect_args={"prepare_threshold": None, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        )
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit, or rolls back on an exception."""
+        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+            yield session
+            await session.commit()
+
+    def open_read_session(self) -> AsyncSession:
+        """Return a session that sends no BEGIN or COMMIT.
+
+        Under READ COMMITTED each statement has its own snapshot, so a transaction would add two
+        round trips to a read and no consistency.
+        """
+        return AsyncSession(self._autocommit_engine, autoflush=False)
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database = await get_database(request)
+    is_read = request.method in ("GET", "HEAD")
+    async with database.open_read_session() if is_read else database.begin_transaction() as session:
+        yield session
+
+
+DatabaseDep = Annotated[Database, Depends(get_database)]
+# The "function" scope commits before the response is sent, so a failed commit is never a 2xx.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def execute_statement(
+    session: AsyncSession,
+    statement: Executable,
+    parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]] | None = None,
+) -> CursorResult[Any]:
+    """Run `statement` in the session's transaction, without ORM loading or autoflush."""
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
+
+
+def build_enum_type(enum_class: type[StrEnum], name: str) -> Any:
+    """Return an `sa_type` that stores the members' values in the PostgreSQL enum `name`."""
+    return Enum(enum_class, name=name, values_callable=lambda members: [m.value for m in members])
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def load_metadata() -> MetaData:
+    """Import the `models` module of every domain and return the metadata of all tables."""
+    for module in pkgutil.walk_packages(karatline.__path__, prefix="karatline."):
+        if module.name.endswith(".models"):
+            import_module(module.name)
+    return SQLModel.metadata

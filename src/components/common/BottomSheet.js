@@ -23,6 +23,7 @@ import ToastOutlet from './ToastOutlet';
  * the keyboard. `header` is shown instead of `title`, which then only names
  * the sheet. The close button, the scrim, a drag and Android's back button all
  * call `onClose`. `children` are mounted only while the sheet is on screen.
+ * Without `isScrollable` they are a list that scrolls by itself.
  */
 const BottomSheet = ({
   isVisible,
@@ -31,6 +32,7 @@ const BottomSheet = ({
   header,
   footer,
   contentStyle,
+  isScrollable = true,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -101,14 +103,14 @@ const BottomSheet = ({
               />
             </View>
           </View>
-          <ScrollView
+{isScrollable ? (          <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={styles.scrollView}
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </ScrollView>) : children}
           <ToastOutlet isActive={isVisible} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

@@ -21,15 +21,8 @@ const PagedList = ({
   itemsName = 'results',
   ...listProps
 }) => {
-  const { items, isFetching, isFetchingNextPage, hasNextPage } = query;
-  const hasItems = items.length > 0;
-  const error = isFetching || !hasItems ? undefined : query.error;
-
-  const fetchNextPage = () => {
-    if (hasNextPage && !isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  };
+  const { items, error, isFetchingNextPage, isNextPageError } = query;
+  const refreshError = items.length > 0 && !isNextPageError && error;
 
   const footer = isFetchingNextPage ? (
     <ActivityIndicator
@@ -38,12 +31,11 @@ const PagedList = ({
       style={styles.spinner}
     />
   ) : (
-    error &&
-    hasNextPage && (
+    isNextPageError && (
       <InlineMessage
         message={`Could not load more ${itemsName}.`}
         actionLabel="Retry"
-        onAction={fetchNextPage}
+        onAction={query.fetchNextPage}
       />
     )
   );
@@ -54,7 +46,7 @@ const PagedList = ({
       header={
         <>
           <RefreshError
-            error={error}
+            error={refreshError}
             onRetry={query.refetch}
             style={styles.error}
           />
@@ -69,7 +61,7 @@ const PagedList = ({
       }
       isRefreshing={query.isRefreshing}
       onRefresh={query.refresh}
-      onEndReached={fetchNextPage}
+      onEndReached={query.fetchNextPage}
       onEndReachedThreshold={PREFETCH_THRESHOLD}
       {...listProps}
     />

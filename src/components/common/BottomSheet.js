@@ -103,14 +103,18 @@ const BottomSheet = ({
               />
             </View>
           </View>
-{isScrollable ? (          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-            contentContainerStyle={[styles.content, contentStyle]}
-          >
-            {children}
-          </ScrollView>) : children}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           <ToastOutlet isActive={isVisible} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

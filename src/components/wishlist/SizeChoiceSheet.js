@@ -87,7 +87,11 @@ const SizeChoiceSheet = ({ isVisible, designs, onConfirm, onClose }) => {
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.gutter },
-  design: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  design: {
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });
 
 export default SizeChoiceSheet;

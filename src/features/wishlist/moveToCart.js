@@ -4,7 +4,8 @@ import { getOrderableSizes } from '../cart/cartRules';
 import { addToCart } from '../cart/cartThunks';
 import { setWishlisted } from './wishlistSlice';
 
-export const needsSizeChoice = design => design.active && design.sizes.length > 1;
+export const needsSizeChoice = design =>
+  design.active && design.sizes.length > 1;
 
 /**
  * Returns one piece of each active design in `designs`: of its only size, or

@@ -22,7 +22,10 @@ import { formatCount } from '../../utils/format';
 const renderTile = ({ item }) => <DesignTile design={item} />;
 
 /** `totalCount` is known only for a whole collection; the server counts no other list. */
-const describeCount = ({ items, isLastPageLoaded, isFromCache }, totalCount) => {
+const describeCount = (
+  { items, isLastPageLoaded, isFromCache },
+  totalCount,
+) => {
   if (isFromCache) {
     return `${formatCount(items.length, 'design')} saved on this phone`;
   }

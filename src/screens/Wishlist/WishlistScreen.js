@@ -110,7 +110,11 @@ const WishlistScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   notices: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });
 
 export default WishlistScreen;

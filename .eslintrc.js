@@ -62,7 +62,7 @@ module.exports = {
   rules: { 'no-undef': 'error' },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       excludedFiles: ['src/__tests__/**'],
       rules: {
         ...restrictImports(DEVELOPMENT_CODE),

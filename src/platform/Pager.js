@@ -1,0 +1,11 @@
+import React from 'react';
+import PagerView from 'react-native-pager-view';
+
+const Pager = ({ onPageChange, ...pagerProps }) => (
+  <PagerView
+    {...pagerProps}
+    onPageSelected={({ nativeEvent }) => onPageChange?.(nativeEvent.position)}
+  />
+);
+
+export default Pager;

@@ -1,0 +1,31 @@
+import BlobUtil from 'react-native-blob-util';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { createTaskQueue } from '../utils/createTaskQueue';
+import { createGeneratedPath } from './files';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+// iOS defaults to cream paper, a 10 pt margin and no backgrounds.
+const IOS_PAGE_OPTIONS = {
+  bgColor: '#FFFFFF',
+  padding: 0,
+  shouldPrintBackgrounds: true,
+};
+
+// The library has one web view, so it converts one document at a time.
+const enqueueConversion = createTaskQueue();
+
+export const pdf = {
+  createPdf: ({ html, fileName }) =>
+    enqueueConversion(async () => {
+      const { filePath } = await generatePDF({
+        html,
+        ...A4_POINTS,
+        ...IOS_PAGE_OPTIONS,
+      });
+      // The library writes a temporary file with a random name.
+      const path = await createGeneratedPath(`${fileName}.pdf`);
+      await BlobUtil.fs.mv(filePath, path);
+      return path;
+    }),
+};

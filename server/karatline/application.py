@@ -20,6 +20,7 @@ from karatline.media.router import router as media_router
 from karatline.notifications.router import router as notifications_router
 from karatline.orders.router import router as orders_router
 from karatline.overview.router import router as overview_router
+from karatline.pages.router import router as pages_router
 from karatline.photo_search.router import router as photo_search_router
 from karatline.rates.router import router as rates_router
 from karatline.settings import Settings
@@ -41,6 +42,7 @@ ROUTERS = (
     catalogue_import_router,
     overview_router,
     health_router,
+    pages_router,
 )
 
 

@@ -1,8 +1,10 @@
 """Request body limits. Starlette's own limiter answers in plain text and omits the limit."""
 
+from fastapi.security.utils import get_authorization_scheme_param
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from karatline.auth.tokens import decode_access_token
 from karatline.errors import PayloadTooLargeError
 
 MEGABYTE = 1024 * 1024
@@ -30,7 +32,8 @@ def limit_body(scope: Scope, receive: Receive) -> Receive:
     """Wrap `receive` to raise once the declared or received size exceeds the path's limit."""
     path = scope["path"].removeprefix(scope.get("root_path", ""))
     max_bytes = MAX_UPLOAD_BYTES_BY_PATH.get(path, MAX_JSON_BYTES)
-    declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+    headers = Headers(scope=scope)
+    declared_bytes = int(headers.get("content-length", 0))
     received_bytes = 0
 
     def check_size(byte_count: int) -> None:
@@ -39,10 +42,19 @@ def limit_body(scope: Scope, receive: Receive) -> Receive:
 
     async def receive_within_limit() -> Message:
         nonlocal received_bytes
-        check_size(declared_bytes)
+        if received_bytes == 0:
+            check_size(declared_bytes)
+            if max_bytes > MAX_JSON_BYTES:
+                check_token(scope, headers)
         message = await receive()
         received_bytes += len(message.get("body", b""))
         check_size(received_bytes)
         return message
 
     return receive_within_limit
+
+
+def check_token(scope: Scope, headers: Headers) -> None:
+    """Refuse an anonymous upload unread. FastAPI parses a body before it authenticates."""
+    _, token = get_authorization_scheme_param(headers.get("authorization"))
+    decode_access_token(scope["app"].state.settings, token)

@@ -11,7 +11,9 @@ from karatline.accounts.schemas import (
     BuyerUpdate,
     Profile,
     ProfileUpdate,
+    TemporaryPassword,
 )
+from karatline.auth import passwords
 from karatline.auth.dependencies import CurrentAdmin, CurrentUser
 from karatline.database import SessionDep
 from karatline.pagination import PageDep
@@ -43,6 +45,11 @@ async def list_buyers(
 @router.post("/buyers", tags=["buyers"], status_code=201)
 async def create_buyer(session: SessionDep, _admin: CurrentAdmin, body: BuyerCreate) -> Account:
     return Account.model_validate(await buyers.create_buyer(session, body))
+
+
+@router.post("/buyers/temporary-password", tags=["auth"])
+async def generate_temporary_password(_admin: CurrentAdmin) -> TemporaryPassword:
+    return TemporaryPassword(temporary_password=passwords.generate_temporary_password())
 
 
 @router.get("/buyers/{buyer_id}", tags=["buyers"])

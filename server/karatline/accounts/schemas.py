@@ -65,6 +65,10 @@ class BuyerUpdate(ContactUpdate):
     temporary_password: NewPassword = OMITTED
 
 
+class TemporaryPassword(Schema):
+    temporary_password: str
+
+
 class AdminCreate(Schema):
     email: Email
     name: Name

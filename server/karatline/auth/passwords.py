@@ -1,5 +1,6 @@
 """Password rules and hashing. bcrypt is slow by design, so it runs off the event loop."""
 
+import secrets
 from typing import Annotated
 
 import bcrypt
@@ -11,6 +12,8 @@ from karatline.schemas import reject_unstorable_text
 BCRYPT_ROUNDS = 12
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_BYTES = 72
+# Omits 0, 1, i, l and o, which are confused when a password is read out or copied by hand.
+TEMPORARY_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
 
 
 def check_password_length(password: str) -> str:
@@ -29,6 +32,13 @@ NewPassword = Annotated[
         {"type": "string", "minLength": MIN_PASSWORD_LENGTH, "maxLength": MAX_PASSWORD_BYTES}
     ),
 ]
+
+
+def generate_temporary_password() -> str:
+    """Return 59 random bits in the form "k7mp-x3rq-9tdw"."""
+    return "-".join(
+        "".join(secrets.choice(TEMPORARY_PASSWORD_ALPHABET) for _ in range(4)) for _ in range(3)
+    )
 
 
 async def hash_password(password: str) -> str:

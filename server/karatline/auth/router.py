@@ -1,15 +1,26 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks, Depends, Response
 
-from karatline.auth import service, sessions
+from karatline.auth import password_changes, service, sessions
 from karatline.auth.dependencies import CurrentUser
-from karatline.auth.schemas import AuthTokens, DeviceSession, LoginRequest, RefreshRequest
+from karatline.auth.models import AttemptKind
+from karatline.auth.retention import run_purge_task
+from karatline.auth.schemas import (
+    AuthTokens,
+    DeviceSession,
+    LoginRequest,
+    PasswordChange,
+    PasswordReset,
+    PasswordResetRequest,
+    RefreshRequest,
+)
 from karatline.auth.throttle import ThrottleDep
 from karatline.database import DatabaseDep, SessionDep
+from karatline.mail import MailerDep
 from karatline.settings import SettingsDep
 
-router = APIRouter()
+router = APIRouter(lifespan=run_purge_task)
 
 
 @router.post("/auth/login", tags=["auth"])
@@ -34,6 +45,37 @@ async def refresh_tokens(
 @router.post("/auth/logout", tags=["auth"], status_code=204)
 async def logout(session: SessionDep, user: CurrentUser) -> None:
     await sessions.revoke_session(session, user.id, user.session_id)
+
+
+@router.post("/auth/forgot", tags=["auth"], status_code=202, response_class=Response)
+async def request_password_reset(
+    database: DatabaseDep,
+    session: SessionDep,
+    settings: SettingsDep,
+    throttle: ThrottleDep,
+    mailer: MailerDep,
+    tasks: BackgroundTasks,
+    body: PasswordResetRequest,
+) -> None:
+    await throttle.record_attempt(session, AttemptKind.RESET_REQUEST, body.email)
+    tasks.add_task(password_changes.send_reset_link, database, settings, mailer, body.email)
+
+
+@router.post("/auth/reset", tags=["auth"], status_code=204)
+async def reset_password(session: SessionDep, throttle: ThrottleDep, body: PasswordReset) -> None:
+    await password_changes.reset_password(session, throttle, body)
+
+
+@router.post(
+    "/me/password",
+    tags=["me", "sessions"],
+    status_code=204,
+    dependencies=[Depends(password_changes.count_password_attempt)],
+)
+async def change_password(
+    session: SessionDep, throttle: ThrottleDep, user: CurrentUser, body: PasswordChange
+) -> None:
+    await password_changes.change_password(session, throttle, user, body)
 
 
 @router.get("/me/sessions", tags=["sessions"])

@@ -30,7 +30,7 @@ class Limit(NamedTuple):
 
 LIMITS = {
     AttemptKind.PASSWORD: Limit(per_client=10, per_subject=50),
-    AttemptKind.RESET_REQUEST: Limit(per_client=3, per_subject=10),
+    AttemptKind.RESET_REQUEST: Limit(per_client=5, per_subject=15),
 }
 
 

@@ -108,3 +108,11 @@ async def test_taken_email_changes_nothing(
 
     assert response.json()["code"] == "email_exists"
     assert (await buyer.client.get("/me")).json()["email"] == buyer.user.email
+
+
+async def test_generated_passwords_differ_and_are_accepted(admin: SignedInUser) -> None:
+    first = (await admin.client.post("/buyers/temporary-password")).json()
+    second = (await admin.client.post("/buyers/temporary-password")).json()
+
+    assert first != second
+    assert (await admin.client.post("/buyers", json=NEW_BUYER | first)).status_code == 201

@@ -53,6 +53,7 @@ module.exports = {
   },
   ignorePatterns: [
     '/android/',
+    '/build/',
     '/ios/',
     '/server/',
     '/src/store/generated/',

@@ -1,0 +1,45 @@
+"""Finds the catalogue's words that are one typing error away from a typed word."""
+
+import re
+
+from sqlalchemy import func, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from karatline.catalogue.models import DesignNameWord
+from karatline.database import execute_statement
+
+MIN_WORD_LENGTH = 3
+MAX_WORD_LENGTH = 24
+# One error away from a shorter word is the beginning of too many others.
+MIN_PREFIX_LENGTH = 5
+MAX_CORRECTION_COUNT = 20
+
+
+async def find_corrections(session: AsyncSession, word: str) -> list[str]:
+    if not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH or re.search("[0-9]", word):
+        return []
+    statement = (
+        select(col(DesignNameWord.word))
+        .where(col(DesignNameWord.word).regexp_match(build_typo_pattern(word)))
+        .order_by(func.length(DesignNameWord.word), col(DesignNameWord.word))
+        .limit(MAX_CORRECTION_COUNT)
+    )
+    return list((await execute_statement(session, statement)).scalars())
+
+
+def build_typo_pattern(word: str) -> str:
+    """Return a regular expression for `word` with a wrong, extra, missing or swapped letter.
+
+    `word` comes from split_search_words, so it holds no ASCII punctuation to escape.
+    """
+    variants = []
+    for index, letter in enumerate(word):
+        head, tail = word[:index], word[index + 1 :]
+        variants += [
+            f"{head}.?{tail}",
+            f"{head}.{letter}{tail}",
+            head + tail[:1] + letter + tail[1:],
+        ]
+    ending = "" if len(word) >= MIN_PREFIX_LENGTH else "$"
+    return f"^(?:{'|'.join(variants)}){ending}"

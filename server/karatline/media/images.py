@@ -1,0 +1,82 @@
+"""Bounded image decoding and JPEG encoding. These functions block: call them in a worker thread."""
+
+import io
+from contextlib import suppress
+
+from PIL import Image, ImageCms, ImageOps
+from pillow_heif import register_heif_opener
+
+from karatline.media.errors import ImageInvalidError, ImageResolutionError
+
+MAX_PIXEL_COUNT = 60_000_000
+SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+# The app's image backdrop, so that a cut-out blends into its tile.
+BACKGROUND_COLOR = (0xF7, 0xF3, 0xEC)
+
+register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
+
+
+def decode_image(data: bytes, max_dimension: int) -> Image.Image:
+    """Return an upright sRGB image without metadata, at most `max_dimension` pixels a side.
+
+    The format is detected from `data`, and the pixel count is checked before any pixel is decoded.
+    """
+    try:
+        with Image.open(io.BytesIO(data), formats=SUPPORTED_FORMATS) as source:
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise ImageResolutionError(MAX_PIXEL_COUNT)
+            color_profile = source.info.get("icc_profile")
+            image = _normalize_mode(source)
+            image.thumbnail((max_dimension, max_dimension), Image.Resampling.LANCZOS)
+            image = ImageOps.exif_transpose(image)
+    except Image.DecompressionBombError as error:
+        raise ImageResolutionError(MAX_PIXEL_COUNT) from error
+    # Pillow and libheif report damaged data with any of these types.
+    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+        raise ImageInvalidError from error
+
+    image = _convert_to_srgb(_flatten_transparency(image), color_profile)
+    image.info.clear()
+    return image
+
+
+def encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    output = io.BytesIO()
+    image.save(output, "JPEG", quality=quality, optimize=True)
+    return output.getvalue()
+
+
+def _normalize_mode(image: Image.Image) -> Image.Image:
+    """Convert the modes that cannot be resampled; the others are converted once they are small."""
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 256).convert("L")
+    if image.has_transparency_data and image.mode != "RGBA":
+        return image.convert("RGBA")
+    if image.mode in ("1", "P"):
+        return image.convert("RGB")
+    return image
+
+
+def _flatten_transparency(image: Image.Image) -> Image.Image:
+    if image.mode != "RGBA":
+        return image
+    background = Image.new("RGB", image.size, BACKGROUND_COLOR)
+    background.paste(image, mask=image)
+    return background
+
+
+def _convert_to_srgb(image: Image.Image, color_profile: bytes | None) -> Image.Image:
+    """Apply the embedded profile, without which gold in a Display P3 photo looks dull."""
+    if color_profile:
+        # Viewers ignore a profile that is damaged or does not fit the image's mode.
+        with suppress(ImageCms.PyCMSError):
+            image = (
+                ImageCms.profileToProfile(
+                    image,
+                    io.BytesIO(color_profile),
+                    ImageCms.createProfile("sRGB"),
+                    outputMode="RGB",
+                )
+                or image
+            )
+    return image.convert("RGB")

@@ -14,7 +14,20 @@ from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Text, bindparam, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Row,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -33,6 +46,10 @@ LAST_CHARACTER = "\U0010ffff"
 
 SEARCH_KEY = DESIGNS.c.search_key
 KEY_LENGTH = func.length(SEARCH_KEY).label("key_length")
+# Listing the lengths turns the scan of the (length, key) index into one short range per length.
+HAS_ANY_LENGTH = func.length(SEARCH_KEY) == any_(
+    literal(list(range(1, MAX_SEARCH_KEY_LENGTH + 1)), ARRAY(Integer))
+)
 BY_NUMBER = Keyset((KEY_LENGTH, int), (SEARCH_KEY, str), (DESIGNS.c.id, UUID))
 BY_NEWEST = Keyset((DESIGNS.c.created_at, datetime), (DESIGNS.c.id, UUID), is_descending=True)
 SELECT_MATCHES = SELECT_DESIGNS.add_columns(KEY_LENGTH, SEARCH_KEY)
@@ -97,10 +114,8 @@ async def read_tiers(
 
 def build_exact_tiers(words: list[str]) -> list[Tier]:
     key = "".join(words)
-    has_prefix = SEARCH_KEY.between(key, key + LAST_CHARACTER)
-    # Listing the lengths turns the scan of (length, key) into one short range per length.
-    has_length = KEY_LENGTH.in_(range(len(key), MAX_SEARCH_KEY_LENGTH + 1))
-    tiers = [Tier(Rank.NUMBER_PREFIX, has_length & has_prefix, BY_NUMBER)]
+    has_prefix = and_(DESIGNS.c.search_key >= key, DESIGNS.c.search_key < key + LAST_CHARACTER)
+    tiers = [Tier(Rank.NUMBER_PREFIX, HAS_ANY_LENGTH & has_prefix, BY_NUMBER)]
 
     matches_number: ColumnElement[bool] = has_prefix
     if len(key) >= MIN_SUBSTRING_LENGTH or key.isdigit():

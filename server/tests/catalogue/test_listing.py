@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
 
@@ -10,6 +11,8 @@ from tests.catalogue.support import list_design_numbers
 from tests.support.catalogue import build_design, insert_collection, insert_design, insert_designs
 from tests.support.recorders import RecordQueries
 from tests.support.users import SignedInUser
+
+CREATED_AT = datetime(2026, 1, 1, tzinfo=UTC)
 
 
 @pytest.fixture
@@ -72,7 +75,7 @@ async def test_design_added_between_pages_neither_repeats_nor_hides_another(
     await insert_designs(
         database,
         [
-            build_design(design_no, collection_ids=[collection.id], created_at="2026-01-01T00:00Z")
+            build_design(design_no, collection_ids=[collection.id], created_at=CREATED_AT)
             for design_no in expected
         ],
     )

@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 import pytest
 from httpx import AsyncClient
 
-from karatline.body_limit import MEGABYTE
+from karatline.body_limit import MAX_UPLOAD_BYTES_BY_PATH, MEGABYTE
 from tests.support.users import SignedInUser
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -65,3 +65,25 @@ async def test_body_of_undeclared_length_is_read_only_up_to_the_limit(client: As
     response = await client.post("/auth/login", content=generate_chunks(), headers=JSON_HEADERS)
 
     assert (response.status_code, sent_chunk_count) == (413, 2)
+
+
+async def test_anonymous_upload_is_refused_unread(client: AsyncClient) -> None:
+    is_read = False
+
+    async def generate_body() -> AsyncIterator[bytes]:
+        nonlocal is_read
+        is_read = True
+        yield b""
+
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+    response = await client.post("/media", content=generate_body(), headers=headers)
+
+    assert (response.status_code, is_read) == (401, False)
+
+
+async def test_upload_over_its_limit_is_refused(admin: SignedInUser) -> None:
+    headers = {"Content-Length": str(MAX_UPLOAD_BYTES_BY_PATH["/media"] + 1)}
+
+    response = await admin.client.post("/media", files={"files": b"x"}, headers=headers)
+
+    assert (response.status_code, response.json()["message"]) == (413, "The request exceeds 160 MB")

@@ -58,9 +58,13 @@ async def change_password(
     session: AsyncSession, throttle: Throttle, caller: AuthenticatedUser, body: PasswordChange
 ) -> None:
     user = await lock_user(session, caller.id)
-    await confirm_password(user, body.current_password, "currentPassword")
-    if body.new_password == body.current_password:
-        raise InvalidFieldsError({"newPassword": "Choose a password that you do not use now"})
+    # Setting a temporary password revokes all sessions, so this one was opened with it.
+    if body.current_password is not None or not user.must_change_password:
+        await confirm_password(user, body.current_password or "", "currentPassword")
+    if await verify_password(body.new_password, user.password_hash):
+        raise InvalidFieldsError(
+            {"newPassword": "Choose a password different from the current one"}
+        )
     await set_password(session, throttle, user, body.new_password)
     await revoke_credentials(session, user, kept_session_id=caller.session_id)
 

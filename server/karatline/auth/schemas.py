@@ -41,7 +41,9 @@ class PasswordReset(Schema):
 
 
 class PasswordChange(Schema):
-    current_password: Password
+    current_password: Password | None = Field(
+        default=None, description="Optional only while `mustChangePassword` is true."
+    )
     new_password: NewPassword
 
 

@@ -8,6 +8,8 @@ from fastapi.staticfiles import StaticFiles
 from fastapi.templating import Jinja2Templates
 
 from karatline.auth.passwords import MIN_PASSWORD_LENGTH
+from karatline.database import SessionDep
+from karatline.rates.service import get_supplier
 
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
@@ -28,5 +30,6 @@ async def show_reset_page(request: Request) -> HTMLResponse:
 
 
 @router.get("/privacy")
-async def show_privacy_page(request: Request) -> HTMLResponse:
-    return templates.TemplateResponse(request, "privacy.html", headers=PAGE_HEADERS)
+async def show_privacy_page(request: Request, session: SessionDep) -> HTMLResponse:
+    context = {"supplier": await get_supplier(session)}
+    return templates.TemplateResponse(request, "privacy.html", context, headers=PAGE_HEADERS)

@@ -1,3 +1,4 @@
+import pytest
 from httpx import AsyncClient, Response
 
 from tests.support.users import PASSWORD, CreateUser, SignedInUser, get_bearer_header, log_in
@@ -6,7 +7,7 @@ NEW_PASSWORD = "a new password"
 
 
 async def change_password(
-    user: SignedInUser, current_password: str = PASSWORD, new_password: str = NEW_PASSWORD
+    user: SignedInUser, current_password: str | None = PASSWORD, new_password: str = NEW_PASSWORD
 ) -> Response:
     body = {"currentPassword": current_password, "newPassword": new_password}
     return await user.client.post("/me/password", json=body)
@@ -17,7 +18,7 @@ async def test_change_replaces_a_temporary_password(
 ) -> None:
     buyer = await create_user(must_change_password=True)
 
-    await change_password(buyer)
+    await change_password(buyer, current_password=None)
 
     assert (await log_in(client, buyer.user.email)).status_code == 401
     login = await log_in(client, buyer.user.email, NEW_PASSWORD)
@@ -35,8 +36,11 @@ async def test_change_revokes_only_the_other_sessions(
     assert (await buyer.client.get("/me")).status_code == 200
 
 
-async def test_wrong_current_password_is_a_field_error(buyer: SignedInUser) -> None:
-    response = await change_password(buyer, current_password="wrong")
+@pytest.mark.parametrize("current_password", ["wrong", None])
+async def test_wrong_or_missing_current_password_is_a_field_error(
+    buyer: SignedInUser, current_password: str | None
+) -> None:
+    response = await change_password(buyer, current_password)
 
     assert response.status_code == 422
     assert list(response.json()["fields"]) == ["currentPassword"]

@@ -3,7 +3,7 @@
 {% block content %}
 <h1>Your privacy</h1>
 <p>
-  {{ supplier.name if supplier and supplier.name else "Your supplier" }} runs Karatline and holds your data on its own server, to
+  {{ supplier.name or "Your supplier" }} runs Karatline and holds your data on its own server, to
   take and fulfil your trade orders. It is linked to your account. It is not sold, and not used for
   advertising or tracking.
 </p>
@@ -54,7 +54,7 @@
 <p>
   In the app, open Profile, then Your data, then Delete my account. Every order must be delivered or
   cancelled first. If you cannot use the app, ask your supplier
-  {%- if supplier and supplier.phone %} on
+  {%- if supplier.phone %} on
   <a href="tel:{{ supplier.phone | replace(' ', '') }}">{{ supplier.phone }}</a>{% endif %}
   to delete the account for you.
 </p>

@@ -1,0 +1,42 @@
+import { useConfirm, useToast } from '../../components/common';
+import {
+  useRevokeOtherSessionsMutation,
+  useRevokeSessionMutation,
+} from '../../store/api';
+import { getErrorMessage } from '../../utils/errors';
+
+export const useDeviceSignOut = () => {
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [revokeSession, revocation] = useRevokeSessionMutation();
+  const [revokeOtherSessions, { isLoading: isSigningOutOthers }] =
+    useRevokeOtherSessionsMutation();
+
+  const confirmAndRevoke = async (deviceLabel, revoke) => {
+    const isConfirmed = await confirm({
+      title: `Sign out ${deviceLabel}?`,
+      message:
+        'The next time a signed-out device connects, your data is erased from it.',
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    const { error } = await revoke();
+    showToast({
+      message: error
+        ? getErrorMessage(error, { not_found: 'Already signed out' })
+        : `Signed out ${deviceLabel}`,
+    });
+  };
+
+  return {
+    signOutDevice: ({ id, deviceName }) =>
+      confirmAndRevoke(deviceName, () => revokeSession({ sessionId: id })),
+    signOutOthers: () =>
+      confirmAndRevoke('all other devices', () => revokeOtherSessions()),
+    pendingDeviceId: revocation.isLoading && revocation.originalArgs.sessionId,
+    isSigningOutOthers,
+  };
+};

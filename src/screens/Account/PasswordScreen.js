@@ -1,0 +1,51 @@
+import { useDispatch } from 'react-redux';
+import FormFooter from '../../components/account/FormFooter';
+import NewPasswordFields from '../../components/account/NewPasswordFields';
+import {
+  FormTextField,
+  InlineMessage,
+  useToast,
+} from '../../components/common';
+import Screen from '../../components/layout/Screen';
+import { changePassword } from '../../features/account/accountThunks';
+import { passwordChangeSchema } from '../../features/account/formSchemas';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../../features/account/inputProps';
+import { useAccountForm } from '../../features/account/useAccountForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+
+const PasswordScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const form = useAccountForm({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+    onSubmit: async values => {
+      await dispatch(changePassword(values));
+      releaseGuard();
+      navigation.goBack();
+      showToast({ message: 'Password changed' });
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.isDirty);
+
+  return (
+    <Screen
+      scroll
+      title="Password"
+      footer={<FormFooter form={form} label="Change password" />}
+    >
+      <FormTextField
+        {...form.getFieldProps('currentPassword', 'newPassword')}
+        {...CURRENT_PASSWORD_INPUT_PROPS}
+        label="Current password"
+      />
+      <NewPasswordFields form={form} />
+      <InlineMessage
+        tone="info"
+        message="Changing your password signs out your other devices."
+      />
+    </Screen>
+  );
+};
+
+export default PasswordScreen;

@@ -15,6 +15,7 @@ from karatline.auth import passwords
 from karatline.database import Database
 from karatline.settings import Settings
 from tests.support.databases import CLEAR_DATABASE, create_migrated_database, execute_sql
+from tests.support.ordering import Json, create_design, place_order, set_rate
 from tests.support.recorders import RecordingMailer, RecordQueries, record_statements
 from tests.support.users import CreateUser, SignedInUser, insert_signed_in_user
 
@@ -102,3 +103,16 @@ async def admin(create_user: CreateUser) -> SignedInUser:
 def record_queries(database: Database) -> RecordQueries:
     """`with record_queries() as statements: ...`, then assert on `len(statements)`."""
     return partial(record_statements, database)
+
+
+@pytest.fixture
+async def design_id(admin: SignedInUser) -> str:
+    """The id of R-101, which costs 26,000.00 at the 22K rate that this also sets."""
+    await set_rate(admin, 6000)
+    return await create_design(admin)
+
+
+@pytest.fixture
+async def order(buyer: SignedInUser, design_id: str) -> Json:
+    """KL-00001: two pieces of R-101, placed by `buyer`."""
+    return await place_order(buyer, design_id)

@@ -1,0 +1,1 @@
+"""The offline edit protocol that the cart and the wishlist share."""

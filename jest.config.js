@@ -17,5 +17,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
+  setupFiles: ['<rootDir>/src/__tests__/support/setup.js'],
   testTimeout: 60000,
 };

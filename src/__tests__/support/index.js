@@ -1,0 +1,6 @@
+export * from './factories';
+export * from './fakePlatform';
+export * from './fakeServer';
+export { placeFakeOrder } from './fakeServer/orderingRoutes';
+export * from './renderApp';
+export * from './testPhone';

@@ -1,0 +1,86 @@
+import sumBy from 'lodash/sumBy';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../constants';
+import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
+import { sumDecimals } from '../../features/pricing/pricing';
+import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { formatCount } from '../../utils/format';
+import LineRemarks, { describeRemarks } from '../cart/LineRemarks';
+import { Text, Thumbnail } from '../common';
+
+const describeQuantities = lines =>
+  lines.some(line => line.size === null)
+    ? formatCount(sumBy(lines, 'qty'), 'piece')
+    : `Size ${lines.map(line => `${line.size}\u00a0(${line.qty})`).join(', ')}`;
+
+/** The `lines` of one design. Consecutive rows join into one card. */
+const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
+  const formatAmount = useAmountFormatter(currency);
+  const [{ design, lineAmount }] = lines;
+  const errorCode = lines.find(line => line.errorCode)?.errorCode;
+  const amount =
+    lineAmount === null
+      ? null
+      : sumDecimals(lines.map(line => line.lineAmount));
+
+  return (
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      <View accessible style={[styles.row, !isFirst && styles.divided]}>
+        <Thumbnail url={design.thumbnailUrl} size={48} />
+        <View style={styles.details}>
+          <View style={styles.heading}>
+            <Text variant="bodyMedium">{design.designNo}</Text>
+            <Text variant="smallStrong">{formatAmount(amount)}</Text>
+          </View>
+          <Text variant="caption">{describeQuantities(lines)}</Text>
+          {errorCode && (
+            <Text variant="captionMedium" color={colors.danger}>
+              {LINE_ERROR_MESSAGES[errorCode]}
+            </Text>
+          )}
+          <LineRemarks remarks={describeRemarks(lines)} />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    // Cancels the list's gap between items.
+    marginBottom: -spacing.md,
+    paddingHorizontal: sizes.cardPadding,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    marginBottom: 0,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.border },
+  details: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
+
+export default ReviewDesignRow;

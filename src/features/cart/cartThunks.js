@@ -1,0 +1,91 @@
+import { formatLineName } from '../../utils/format';
+import { editsQueued } from '../sync/editQueueSlice';
+import { syncQueue } from '../sync/syncThunks';
+import {
+  getAvailabilityErrorCode,
+  getLineKey,
+  MAX_LINE_COUNT,
+  MAX_QTY,
+} from './cartRules';
+import { selectCartLinesByKey } from './cartSelectors';
+
+const createEdit = ({ design, size, qty, remark }, currentLine) => ({
+  key: getLineKey({ designId: design.id, size }),
+  label: formatLineName({ designNo: design.designNo, size }),
+  body: {
+    designId: design.id,
+    size,
+    // An omitted remark is kept, which leaves another phone's remark in place.
+    ...(qty === 0
+      ? { isRemoved: true }
+      : { qty, remark: remark === currentLine?.remark ? undefined : remark }),
+  },
+});
+
+/**
+ * Sets `lines` of `{design, size, qty, remark}` in the cart; a `qty` of 0
+ * removes the line. Lines that would not change are skipped.
+ */
+export const setCartLines = lines => (dispatch, getState) => {
+  const linesByKey = selectCartLinesByKey(getState());
+  const getCurrentLine = ({ design, size }) =>
+    linesByKey.get(getLineKey({ designId: design.id, size }));
+  const changedLines = lines.filter(line => {
+    const currentLine = getCurrentLine(line);
+    return currentLine
+      ? line.qty !== currentLine.qty || line.remark !== currentLine.remark
+      : line.qty > 0;
+  });
+  if (changedLines.length > 0) {
+    dispatch(
+      editsQueued({
+        queueName: 'cart',
+        edits: changedLines.map(line => createEdit(line, getCurrentLine(line))),
+        designs: changedLines.map(line => line.design),
+      }),
+    );
+  }
+};
+
+export const removeCartLines = lines =>
+  setCartLines(lines.map(line => ({ ...line, qty: 0 })));
+
+/**
+ * Adds `items` of `{design, size, qty, remark?}` to what the cart holds, and
+ * returns `{addedItems, skippedItems}`. A skipped item has an `errorCode` of
+ * LINE_ERROR_MESSAGES and is never added in part.
+ */
+export const addToCart = items => (dispatch, getState) => {
+  const linesByKey = new Map(selectCartLinesByKey(getState()));
+  const changedKeys = new Set();
+  const result = { addedItems: [], skippedItems: [] };
+
+  for (const item of items) {
+    const { design, size } = item;
+    const key = getLineKey({ designId: design?.id, size });
+    const currentLine = linesByKey.get(key);
+    const qty = (currentLine?.qty ?? 0) + item.qty;
+    const isCartFull = !currentLine && linesByKey.size >= MAX_LINE_COUNT;
+    const errorCode =
+      getAvailabilityErrorCode(design, size) ??
+      (qty > MAX_QTY ? 'qty_limit' : null) ??
+      (isCartFull ? 'cart_full' : null);
+    if (errorCode) {
+      result.skippedItems.push({ ...item, errorCode });
+    } else {
+      const remark = currentLine?.remark || item.remark || '';
+      linesByKey.set(key, { design, size, qty, remark });
+      changedKeys.add(key);
+      result.addedItems.push(item);
+    }
+  }
+
+  dispatch(setCartLines([...changedKeys].map(key => linesByKey.get(key))));
+  return result;
+};
+
+/**
+ * Sends the queued edits and resolves to the server's current cart. Rejects
+ * with the API error, at once when offline.
+ */
+export const prepareCart = () => syncQueue('cart');

@@ -1,0 +1,1 @@
+export const accountRoutes = { tabs: {}, buyer: {}, admin: {}, effects: [] };

@@ -1,0 +1,6 @@
+export const adminCatalogueRoutes = {
+  tabs: {},
+  buyer: {},
+  admin: {},
+  effects: [],
+};

@@ -1,0 +1,6 @@
+export const photoSearchRoutes = {
+  tabs: {},
+  buyer: {},
+  admin: {},
+  effects: [],
+};

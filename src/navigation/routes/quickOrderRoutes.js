@@ -1,0 +1,1 @@
+export const quickOrderRoutes = { tabs: {}, buyer: {}, admin: {}, effects: [] };

@@ -1,0 +1,47 @@
+import pick from 'lodash/pick';
+import { shallowEqual } from 'react-redux';
+import { storageStatusChanged } from '../features/sync/syncStatusSlice';
+
+// Changing the shape of one of these slices needs a new STORAGE_FORMAT_VERSION
+// and a migration.
+const PERSISTED_SLICE_NAMES = [
+  'session',
+  'cart',
+  'wishlist',
+  'editQueue',
+  'checkout',
+  'preferences',
+  'responseCache',
+];
+
+const selectPersistedState = state => pick(state, PERSISTED_SLICE_NAMES);
+
+/** Resolves once the current state is on disk, and rejects if the write fails. */
+export const saveState =
+  () =>
+  (dispatch, getState, { accountStorage }) =>
+    accountStorage.saveState(
+      getState().session.user.id,
+      selectPersistedState(getState()),
+    );
+
+/** Saves the signed-in account's state after every change to it. */
+export const persistStore = store => {
+  let previousState = null;
+  store.subscribe(() => {
+    const state = selectPersistedState(store.getState());
+    if (!state.session.user || shallowEqual(state, previousState)) {
+      return;
+    }
+    previousState = state;
+    const reportStatus = hasStorageFailed => {
+      if (hasStorageFailed !== store.getState().syncStatus.hasStorageFailed) {
+        store.dispatch(storageStatusChanged(hasStorageFailed));
+      }
+    };
+    store.dispatch(saveState()).then(
+      () => reportStatus(false),
+      () => reportStatus(true),
+    );
+  });
+};

@@ -1,0 +1,31 @@
+import {
+  findDesignNoRanges,
+  findNameRanges,
+} from '../../../features/search/matchRanges';
+
+const sliceRanges = (text, ranges) =>
+  ranges.map(([start, end]) => text.slice(start, end));
+
+test.each([
+  ['R-101', 'r10', ['R-10']],
+  ['R-101', 'r', ['R']],
+  ['R-101', '101', ['101']],
+  ['KT-INS114-DRE', 'ins 114', ['INS114']],
+  ['R-101', 'r102', []],
+  ['R-101', '-', []],
+])('number %s searched as "%s" highlights %j', (designNo, text, expected) => {
+  expect(sliceRanges(designNo, findDesignNoRanges(designNo, text))).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  ['Padma Ruby Ring', 'ring pad', ['Pad', 'Ring']],
+  ['Padma Ruby Ring', 'r rub', ['Rub', 'R']],
+  ['Rosé Band', 'rose', ['Rosé']],
+  ['Rose\u0301 Band', 'rose', ['Rose\u0301']],
+  ['Six-Prong (5g)', 'prong 5', ['Prong', '5']],
+  ['Earring', 'ring', []],
+])('name %s searched as "%s" highlights %j', (name, text, expected) => {
+  expect(sliceRanges(name, findNameRanges(name, text))).toEqual(expected);
+});

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, PanResponder } from 'react-native';
 
 const TRANSITION_DURATION_MS = 220;
-const DRAG_START_DISTANCE = 6;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 1;
 
@@ -45,7 +44,8 @@ export const useSheetTransition = (isVisible, onClose) => {
         useNativeDriver: true,
       }).start();
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_START_DISTANCE,
+      // Claimed at the start, as a Modal otherwise keeps the touch for itself.
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
       onPanResponderRelease: (_, { dy, vy }) => {
         resetDragOffset();

@@ -15,7 +15,7 @@ const CollectionTile = ({ collection, onPress }) => {
       onPress={onPress}
       style={styles.fill}
     >
-      <Thumbnail url={collection.coverImageUrl} style={styles.cover} />
+      <Thumbnail url={collection.coverThumbnailUrl} style={styles.cover} />
       <View style={styles.text}>
         <Text variant="smallMedium" numberOfLines={2} style={styles.fill}>
           {collection.name}

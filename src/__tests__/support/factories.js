@@ -48,3 +48,14 @@ export const createRate = overrides => ({
   updatedAt: CREATED_AT,
   ...overrides,
 });
+
+export const createCollection = overrides => ({
+  id: randomUUID(),
+  name: 'Everyday Gold',
+  coverImageUrl: null,
+  coverThumbnailUrl: null,
+  sortOrder: 0,
+  active: true,
+  designCount: 1,
+  ...overrides,
+});

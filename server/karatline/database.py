@@ -60,6 +60,17 @@ class Database:
         await self.engine.dispose()
 
 
+@asynccontextmanager
+async def begin_command_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    """Yield the one transaction of a command, on a pool of its own."""
+    database = Database(settings)
+    try:
+        async with database.begin_transaction() as session:
+            yield session
+    finally:
+        await database.close()
+
+
 async def get_database(request: Request) -> Database:
     database: Database = request.app.state.database
     return database

@@ -35,7 +35,7 @@ async def list_buyers(session: AsyncSession, query: str, page: PageRequest) -> B
         statement = statement.where(or_(*matches))
     result = await execute_statement(session, BY_BUSINESS_NAME.paginate(statement, page))
     rows, next_cursor = BY_BUSINESS_NAME.split_page(result.all(), page)
-    return BuyerPage.model_validate({"items": rows, "next_cursor": next_cursor})
+    return BuyerPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 async def get_buyer(session: AsyncSession, buyer_id: UUID) -> User:

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 
 from karatline.accounts import service
 from karatline.accounts.schemas import AdminCreate
-from karatline.database import Database
+from karatline.database import begin_command_transaction
 from karatline.errors import ConflictError, describe_validation_error
 from karatline.settings import DatabaseSettings, load_settings
 
@@ -40,9 +40,5 @@ def create_admin(
 
 
 async def save_admin(settings: DatabaseSettings, body: AdminCreate) -> None:
-    database = Database(settings)
-    try:
-        async with database.begin_transaction() as session:
-            await service.create_admin(session, body)
-    finally:
-        await database.close()
+    async with begin_command_transaction(settings) as session:
+        await service.create_admin(session, body)

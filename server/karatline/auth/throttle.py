@@ -9,6 +9,7 @@ import hmac
 import math
 from datetime import timedelta
 from typing import Annotated, NamedTuple
+from uuid import UUID
 
 from fastapi import Depends, Request
 from sqlmodel import col, delete, func, select
@@ -72,10 +73,14 @@ class Throttle:
 
     async def clear_user_attempts(self, session: AsyncSession, user: User) -> None:
         """Delete every attempt that concerns `user`, from any client."""
-        digests = [self._compute_digest(user.email), self._compute_digest(str(user.id))]
+        digests = self.compute_user_digests(user.id, user.email)
         await session.exec(
             delete(ThrottledAttempt).where(col(ThrottledAttempt.subject_digest).in_(digests))
         )
+
+    def compute_user_digests(self, user_id: UUID, email: str) -> list[str]:
+        """Return each `subject_digest` under which a user's attempts are stored."""
+        return [self._compute_digest(email), self._compute_digest(str(user_id))]
 
     def _compute_digest(self, value: str) -> str:
         return hmac.digest(self._key, f"throttle:{value}".encode(), "sha256").hex()

@@ -33,8 +33,9 @@
   </dd>
 </dl>
 <p>
-  On Android, codes are read on the phone by Google's ML Kit, which sends Google diagnostics such as
-  the phone's model and the scanner's performance, but no pictures and nothing from your account.
+  Design codes are read on the phone by Google's ML Kit. It sends Google diagnostics, such as the
+  phone's model, an installation ID and the scanner's performance, but no pictures and nothing from
+  your account.
 </p>
 
 <h2>How long it is kept</h2>

@@ -86,7 +86,7 @@ async def test_spelling_is_not_corrected_when_a_name_matches(
 
 
 @pytest.mark.parametrize(
-    "query", ["a & b", "%", "_", "\\", "'", "':* | !x", "(((", "r%", "R-102", "clssac", "ﷺ" * 120]
+    "query", ["a & b", "%", "_", "\\", "'", "':* | !z", "(((", "r%", "R-102", "clssac", "ﷺ" * 120]
 )
 async def test_operators_and_near_misses_match_nothing(
     buyer: SignedInUser, database: Database, query: str

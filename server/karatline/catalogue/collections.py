@@ -32,7 +32,7 @@ UPDATE_SORT_ORDERS = update(Collection).values(
 async def list_collections(session: AsyncSession, *, is_admin: bool) -> list[CollectionPublic]:
     statement = SELECT_COLLECTIONS if is_admin else SELECT_ACTIVE_COLLECTIONS
     rows = await execute_statement(session, statement)
-    return [CollectionPublic.model_validate(row) for row in rows]
+    return [CollectionPublic.model_validate(row._asdict()) for row in rows]
 
 
 async def create_collection(

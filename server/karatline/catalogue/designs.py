@@ -10,7 +10,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.catalogue.constraints import write_row
 from karatline.catalogue.models import CollectionDesign, Design
-from karatline.catalogue.queries import DESIGN_COLUMNS, DESIGNS, SELECT_DESIGNS, DesignFilters
+from karatline.catalogue.queries import (
+    DESIGN_COLUMNS,
+    DESIGNS,
+    SELECT_DESIGNS,
+    DesignFilters,
+    build_design_page,
+)
 from karatline.catalogue.schemas import (
     DesignCreate,
     DesignPage,
@@ -54,15 +60,14 @@ async def list_designs(
         keyset = CATALOGUE_KEYSETS[sort]
         statement = SELECT_DESIGNS.where(*filters.build_conditions(Design))
     result = await execute_statement(session, keyset.paginate(statement, page))
-    rows, next_cursor = keyset.split_page(result.all(), page)
-    return DesignPage.model_validate({"items": rows, "next_cursor": next_cursor})
+    return build_design_page(*keyset.split_page(result.all(), page))
 
 
 async def get_design(session: AsyncSession, design_id: UUID, *, is_admin: bool) -> DesignPublic:
     row = (await execute_statement(session, SELECT_DESIGN, {"design_id": design_id})).first()
     if row is None or not (row.active or is_admin):
         raise NotFoundError("Design")
-    return DesignPublic.model_validate(row)
+    return DesignPublic.model_validate(row._asdict())
 
 
 async def create_design(

@@ -36,12 +36,8 @@ async def lookup_designs(
     for code in codes:
         match = choose_match(code, candidates_by_code[code], body.ignore_separators)
         # Visibility is checked last, so that a withdrawn R-101 never resolves to R-1-01.
-        is_visible = match is not None and (match.active or is_admin)
-        results.append(
-            DesignLookupResult.model_validate(
-                {"code": code, "design": match if is_visible else None}
-            )
-        )
+        design = match._asdict() if match and (match.active or is_admin) else None
+        results.append(DesignLookupResult.model_validate({"code": code, "design": design}))
     return results
 
 

@@ -36,7 +36,7 @@ FILTER_COLUMNS = ("active", "category", "purity", "is_new_arrival")
 
 
 def build_array_field(item_type: TypeEngine[Any]) -> Any:
-    column = Column(ARRAY(item_type), nullable=False, server_default="{}")
+    column: Column[Any] = Column(ARRAY(item_type), nullable=False, server_default="{}")
     return Field(default_factory=list, sa_column=column)
 
 

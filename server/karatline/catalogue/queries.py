@@ -1,10 +1,11 @@
 """The columns and filters that every read of designs shares."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, Row, exists, select
 from sqlmodel import col
 
 from karatline.catalogue.models import (
@@ -14,13 +15,19 @@ from karatline.catalogue.models import (
     CollectionDesign,
     Design,
 )
-from karatline.catalogue.schemas import DesignPublic
+from karatline.catalogue.schemas import DesignPage, DesignPublic
 from karatline.rates.models import Purity
 
 # Table columns, because mapped attributes would compile each statement through the ORM.
 DESIGNS = Design.metadata.tables["designs"]
 DESIGN_COLUMNS = tuple(DESIGNS.c[name] for name in DesignPublic.model_fields)
 SELECT_DESIGNS = select(*DESIGN_COLUMNS)
+
+
+def build_design_page(rows: Iterable[Row[Any]], next_cursor: str | None) -> DesignPage:
+    # Validating a dict is over ten times faster than reading a row's attributes by alias.
+    items = [row._asdict() for row in rows]
+    return DesignPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 @dataclass(frozen=True)

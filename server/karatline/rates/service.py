@@ -34,12 +34,12 @@ SELECT_RECENT_CHANGES = (
 
 async def list_rates(session: AsyncSession) -> list[RatePublic]:
     rows = await execute_statement(session, SELECT_RATES)
-    return [RatePublic.model_validate(row) for row in rows]
+    return [RatePublic.model_validate(row._asdict()) for row in rows]
 
 
 async def list_rate_changes(session: AsyncSession) -> list[RateChangePublic]:
     rows = await execute_statement(session, SELECT_RECENT_CHANGES)
-    return [RateChangePublic.model_validate(row) for row in rows]
+    return [RateChangePublic.model_validate(row._asdict()) for row in rows]
 
 
 async def set_rate(

@@ -1,6 +1,7 @@
 import pytest
 
 from karatline.catalogue.models import Category
+from karatline.catalogue.search_tiers import RECENT_DESIGN_COUNT
 from karatline.database import Database
 from karatline.pagination import encode_cursor
 from tests.catalogue.support import list_design_numbers
@@ -106,6 +107,19 @@ async def test_pages_cross_the_tiers_without_repeats(
     listed = await list_design_numbers(buyer.client, q="halo", limit=limit)
 
     assert listed == ["HALO-9", "HALO-10", "A-HALO-3", "A-HALO-22", "X-2", "X-1"]
+
+
+async def test_pages_continue_from_the_recent_designs_into_the_older(
+    buyer: SignedInUser, database: Database
+) -> None:
+    designs = [
+        build_design(f"X-{index}", name="Plain Band" if index % 50 else "Halo Ring")
+        for index in range(RECENT_DESIGN_COUNT + 300)
+    ]
+    await insert_designs(database, designs)
+
+    expected = [design.design_no for design in reversed(designs[::50])]
+    assert await list_design_numbers(buyer.client, q="halo", limit=7) == expected
 
 
 async def test_corrected_results_are_paged(buyer: SignedInUser, database: Database) -> None:

@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler';
-import React from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import App from './src/App';

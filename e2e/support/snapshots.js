@@ -16,7 +16,6 @@ const INPUT_PATHS = [
   'dev/server/seed.py',
   'dev/test-logins.json',
   'server/karatline/media',
-  'server/karatline/photo_search',
   'server/migrations',
 ];
 

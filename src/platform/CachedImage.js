@@ -1,5 +1,4 @@
 import FastImage from '@d11/react-native-fast-image';
-import React from 'react';
 
 const CachedImage = ({ uri, accessibilityLabel, ...imageProps }) => (
   <FastImage

@@ -1,4 +1,3 @@
-import React from 'react';
 import PagerView from 'react-native-pager-view';
 
 const Pager = ({ onPageChange, ...pagerProps }) => (

@@ -1,4 +1,3 @@
-import React from 'react';
 import Pdf from 'react-native-pdf';
 
 const FIT_WIDTH = 0;

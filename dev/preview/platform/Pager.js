@@ -1,9 +1,4 @@
-import React, {
-  Children,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { Children, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 const Pager = ({ ref, style, initialPage = 0, onPageChange, children }) => {

@@ -1,6 +1,5 @@
 import FastImage from '@d11/react-native-fast-image';
 import { render, screen } from '@testing-library/react-native';
-import React from 'react';
 import { Dimensions, Image } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import PagerView from 'react-native-pager-view';

@@ -47,8 +47,7 @@ const createSnapshotLine = (line, markupPercent) => ({
  */
 export const createQuotation = ({
   cart,
-  user,
-  currency,
+  userId,
   customerName,
   markupPercent,
 }) => {
@@ -58,11 +57,11 @@ export const createQuotation = ({
   );
   return {
     quoteNo: createQuoteNo(createdAt),
-    userId: user.id,
+    userId,
     createdAt: createdAt.toISOString(),
-    buyer: pick(user, BUYER_FIELDS),
+    buyer: pick(cart.buyer, BUYER_FIELDS),
     customerName,
-    currency,
+    currency: cart.currency,
     isAtCost: markupPercent === 0,
     snapshot,
     totals: calculateTotals(snapshot),

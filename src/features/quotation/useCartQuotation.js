@@ -1,17 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectCurrency } from '../../hooks/useAmountFormatter';
 import { prepareCart } from '../cart/cartThunks';
 import { usePreference } from '../preferences/usePreference';
 import { selectUser } from '../session/sessionSlice';
 import { createQuotation } from './quotation';
 import { useTask } from './useTask';
-
-// The user is read once, so a refresh of the profile issues no new quote number.
-const loadInputs = () => async (dispatch, getState) => ({
-  cart: await dispatch(prepareCart()),
-  user: selectUser(getState()),
-});
 
 const isQuotable = ({ lines }) =>
   lines.length > 0 && lines.every(line => !line.errorCode);
@@ -23,25 +16,25 @@ const isQuotable = ({ lines }) =>
  */
 export const useCartQuotation = () => {
   const dispatch = useDispatch();
-  const currency = useSelector(selectCurrency);
+  const userId = useSelector(state => selectUser(state)?.id);
   const [customerName, setCustomerName] = useState('');
   const [markupPercent, setMarkupPercent] = usePreference('markupPercent', 0);
   const {
-    result: inputs,
+    result: cart,
     error,
     retry,
-  } = useTask(useCallback(() => dispatch(loadInputs()), [dispatch]));
+  } = useTask(useCallback(() => dispatch(prepareCart()), [dispatch]));
 
   const quotation = useMemo(
     () =>
-      inputs && isQuotable(inputs.cart)
-        ? createQuotation({ ...inputs, currency, customerName, markupPercent })
+      cart && isQuotable(cart)
+        ? createQuotation({ cart, userId, customerName, markupPercent })
         : null,
-    [inputs, currency, customerName, markupPercent],
+    [cart, userId, customerName, markupPercent],
   );
 
   return {
-    cart: inputs?.cart,
+    cart,
     quotation,
     error,
     retry,

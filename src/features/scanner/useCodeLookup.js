@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { MAX_CODE_LENGTH } from './lookupLimits';
-import { lookUpDesigns } from './lookUpDesigns';
+import { lookUpScan } from './lookUpDesigns';
 
 /**
  * Returns `{findDesign, lookup}`. `findDesign({code, isTyped})` resolves to the
@@ -16,13 +15,7 @@ export const useCodeLookup = () => {
     const pendingLookup = { scan, status: 'pending' };
     setLookup(pendingLookup);
     try {
-      // A QR code on other goods may hold a whole web address.
-      const [design] =
-        scan.code.length > MAX_CODE_LENGTH
-          ? [null]
-          : await dispatch(
-              lookUpDesigns([scan.code], { ignoreSeparators: scan.isTyped }),
-            );
+      const design = await dispatch(lookUpScan(scan));
       setLookup(latest => {
         if (!design) {
           return { scan, status: 'notFound' };

@@ -12,8 +12,7 @@ const DESIGN = {
   thumbnailUrl: '/media/r-101.jpg',
 };
 
-const USER = {
-  id: 'buyer-1',
+const BUYER = {
   businessName: 'Shah & Sons',
   contactName: 'Nirav Shah',
   phone: '+91 98000 00000',
@@ -36,9 +35,8 @@ export const buildQuotation = ({
     return { design, qty, size: '14', remark: 'Urgent', lineAmount };
   });
   return createQuotation({
-    cart: { lines: cartLines, rates },
-    user: USER,
-    currency: 'INR',
+    cart: { lines: cartLines, rates, buyer: BUYER, currency: 'INR' },
+    userId: 'buyer-1',
     customerName: '',
     markupPercent: 0,
     ...options,

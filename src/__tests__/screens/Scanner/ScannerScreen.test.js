@@ -82,7 +82,16 @@ test.each(['R-190', `https://example.com/${'a'.repeat(300)}`])(
   },
 );
 
-test('a scan made offline can be retried', async () => {
+test('offline, a design that the phone holds opens', async () => {
+  await openScanner();
+  await setIsOnline(false);
+
+  await holdCodesInView(['R-101']);
+
+  expect(screen.getByText('Classic Court Band')).toBeOnTheScreen();
+});
+
+test('offline, the scan of any other design can be retried', async () => {
   const server = createFakeServer();
   await openScanner({ server });
   server.designs.push(createDesign({ designNo: 'R-102', name: 'Tara' }));

@@ -4,7 +4,7 @@ import { generatedApi } from './generated/endpoints';
 
 export * from './generated/endpoints';
 
-// `readPages` and `uploadFiles` take their URLs and tags from the generated
+// The endpoints below take their URLs and tags from the generated
 // definitions, which RTK Query exposes only through `enhanceEndpoints`.
 const definitions = {};
 generatedApi.enhanceEndpoints({
@@ -35,6 +35,11 @@ export const api = generatedApi.injectEndpoints({
         definitions[endpointName].providesTags ?? [],
     }),
 
+    // As a mutation, it shares no request and no cache entry with a screen's query.
+    readUncached: build.mutation({
+      query: ({ endpointName, arg }) => definitions[endpointName].query(arg),
+    }),
+
     uploadFiles: build.mutation({
       query: ({ endpointName, fieldName, files, arg = {}, onProgress }) => ({
         ...definitions[endpointName].query(arg),
@@ -50,12 +55,13 @@ export const api = generatedApi.injectEndpoints({
   }),
 });
 
-/** Sends a query now, whatever is cached, and resolves to its response. */
-export const fetchFresh = (endpoint, arg) => dispatch =>
-  dispatch(
-    endpoint.initiate(arg, { forceRefetch: true, subscribe: false }),
-  ).unwrap();
-
 /** Sends a mutation without keeping its result in the store. */
 export const sendMutation = (endpoint, arg) => dispatch =>
   dispatch(endpoint.initiate(arg, { track: false })).unwrap();
+
+/** Sends a query now, whatever is cached, and resolves to its response. */
+export const fetchFresh = (endpoint, arg) =>
+  sendMutation(api.endpoints.readUncached, {
+    endpointName: endpoint.name,
+    arg,
+  });

@@ -22,5 +22,6 @@ export const LINE_ERROR_MESSAGES = {
   size_unavailable: 'This size is no longer available',
   rate_missing: 'No rate yet; ask your supplier',
   qty_limit: `More than ${MAX_QTY} pieces in one size`,
+  remark_limit: 'Its remark does not fit beside the one in the cart',
   cart_full: `The cart holds at most ${MAX_LINE_COUNT} lines`,
 };

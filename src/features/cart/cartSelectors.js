@@ -90,6 +90,7 @@ export const selectCartLineCount = state => selectCartLines(state).length;
 export const selectCartTotals = createSelector(
   [selectCartLines],
   calculateTotals,
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectInvalidLines = createSelector(

@@ -6,6 +6,7 @@ import {
   getLineKey,
   MAX_LINE_COUNT,
   MAX_QTY,
+  MAX_REMARK_LENGTH,
 } from './cartRules';
 import { selectCartLinesByKey } from './cartSelectors';
 
@@ -50,6 +51,12 @@ export const setCartLines = lines => (dispatch, getState) => {
 export const removeCartLines = lines =>
   setCartLines(lines.map(line => ({ ...line, qty: 0 })));
 
+// A remark is an instruction to the workshop, so neither one may be dropped.
+const joinRemarks = (currentRemark = '', addedRemark = '') =>
+  [...new Set([...currentRemark.split('; '), ...addedRemark.split('; ')])]
+    .filter(Boolean)
+    .join('; ');
+
 /**
  * Adds `items` of `{design, size, qty, remark?}` to what the cart holds, and
  * returns `{addedItems, skippedItems}`. A skipped item has an `errorCode` of
@@ -65,15 +72,16 @@ export const addToCart = items => (dispatch, getState) => {
     const key = getLineKey({ designId: design?.id, size });
     const currentLine = linesByKey.get(key);
     const qty = (currentLine?.qty ?? 0) + item.qty;
+    const remark = joinRemarks(currentLine?.remark, item.remark);
     const isCartFull = !currentLine && linesByKey.size >= MAX_LINE_COUNT;
     const errorCode =
       getAvailabilityErrorCode(design, size) ??
       (qty > MAX_QTY ? 'qty_limit' : null) ??
+      (remark.length > MAX_REMARK_LENGTH ? 'remark_limit' : null) ??
       (isCartFull ? 'cart_full' : null);
     if (errorCode) {
       result.skippedItems.push({ ...item, errorCode });
     } else {
-      const remark = currentLine?.remark || item.remark || '';
       linesByKey.set(key, { design, size, qty, remark });
       changedKeys.add(key);
       result.addedItems.push(item);

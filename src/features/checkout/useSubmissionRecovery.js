@@ -1,18 +1,14 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsForeground, selectIsOnline } from '../sync/syncStatusSlice';
 import { receiptShown, selectReceipt } from './checkoutSlice';
 import { checkSubmission } from './checkoutThunks';
-
-const replaceReviewWithReceipt = receipt => state => {
-  const routes = [
-    ...state.routes.filter(route => route.name !== 'ReviewOrder'),
-    { name: 'OrderPlaced', params: receipt },
-  ];
-  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-};
 
 /**
  * Asks about an unanswered order whenever the server can be reached again, and
@@ -33,7 +29,11 @@ export const useSubmissionRecovery = () => {
 
   useEffect(() => {
     if (receipt) {
-      navigation.dispatch(replaceReviewWithReceipt(receipt));
+      const isReviewOpen = navigation.getCurrentRoute().name === 'ReviewOrder';
+      const openScreen = isReviewOpen
+        ? StackActions.replace
+        : CommonActions.navigate;
+      navigation.dispatch(openScreen('OrderPlaced', receipt));
       dispatch(receiptShown());
     }
   }, [dispatch, navigation, receipt]);

@@ -7,18 +7,12 @@ import {
   Card,
   Divider,
   Icon,
-  Tag,
   Text,
   Thumbnail,
 } from '../../components/common';
 import Screen from '../../components/layout/Screen';
-import {
-  colors,
-  radii,
-  spacing,
-  ORDER_STATUS_LABELS,
-  ORDER_STATUS_COLORS,
-} from '../../constants';
+import StatusChip from '../../components/orders/StatusChip';
+import { colors, radii, spacing } from '../../constants';
 import { navigateToHome } from '../../navigation/navigateToTab';
 
 const OrderPlacedScreen = ({ navigation, route }) => {
@@ -72,10 +66,7 @@ const OrderPlacedScreen = ({ navigation, route }) => {
               {order.orderNo}
             </Text>
           </View>
-          <Tag
-            label={ORDER_STATUS_LABELS[order.status]}
-            palette={ORDER_STATUS_COLORS[order.status]}
-          />
+          <StatusChip status={order.status} />
         </View>
         <View style={styles.thumbnails}>
           {order.thumbnailUrls.map((url, index) => (

@@ -111,7 +111,7 @@ export const createFakeServer = (data = {}) => {
         route,
         request,
       );
-      const response = { status, data: cloneJson(body), config };
+      const response = { status, data: cloneJson(body) ?? '', config };
       const violation = findSchemaViolation(route, response);
       if (violation) {
         server.failures.push(violation);

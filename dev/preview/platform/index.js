@@ -9,6 +9,7 @@ import Pager from './Pager';
 import PdfViewer from './PdfViewer';
 import { createPermission } from './permissions';
 import { documentPicker, imagePicker } from './pickers';
+import { createScriptedPushGateway } from './scriptedPushGateway';
 import { showBanner, showShareSheet } from './systemUi';
 import { tokenStorage } from './tokenStorage';
 import ZoomViewer from './ZoomViewer';
@@ -38,5 +39,9 @@ export const createBrowserPlatform = () => ({
     await showShareSheet(new File([text], 'message.txt'));
   },
   notifier,
-  createPushGateway,
+  // Open the preview with ?push=scripted to use the fake.
+  createPushGateway:
+    new URLSearchParams(location.search).get('push') === 'scripted'
+      ? createScriptedPushGateway
+      : createPushGateway,
 });

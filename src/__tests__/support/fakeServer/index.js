@@ -5,6 +5,7 @@ import { CATALOGUE_ROUTES } from './catalogueRoutes';
 import { findSchemaViolation, matchRoute } from './checkResponse';
 import { ConnectionError, HttpError } from './errors';
 import { ORDERING_ROUTES } from './orderingRoutes';
+import { ORDER_STATUS_ROUTES } from './orderStatusRoutes';
 
 export { ConnectionError, HttpError };
 
@@ -12,6 +13,7 @@ const DEFAULT_ROUTES = {
   ...AUTH_ROUTES,
   ...CATALOGUE_ROUTES,
   ...ORDERING_ROUTES,
+  ...ORDER_STATUS_ROUTES,
 };
 
 const cloneJson = value => value && JSON.parse(JSON.stringify(value));
@@ -72,6 +74,7 @@ export const createFakeServer = (data = {}) => {
     cartLines: [],
     wishlistItems: [],
     orders: [],
+    notifications: [],
     /** Raising it expires every access token issued so far. */
     tokenGeneration: 1,
     requests: [],

@@ -8,6 +8,7 @@ import {
 } from '../../../features/pricing/pricing';
 import { CREATED_AT } from '../factories';
 import { HttpError } from './errors';
+import { viewOrderAs } from './orderStatusRoutes';
 
 const CONTACT_FIELDS = [
   'businessName',
@@ -155,15 +156,20 @@ export const ORDERING_ROUTES = {
     );
   },
   'GET /orders': ({ user, params }, server) => ({
-    items: server.orders.filter(
-      order =>
-        (user.role === 'admin' || order.userId === user.id) &&
-        ['status', 'idempotencyKey'].every(
-          field => !params[field] || order[field] === params[field],
-        ),
-    ),
+    items: server.orders
+      .filter(
+        order =>
+          (user.role === 'admin' || order.userId === user.id) &&
+          ['status', 'idempotencyKey'].every(
+            field => !params[field] || order[field] === params[field],
+          ),
+      )
+      .map(order => viewOrderAs(order, user)),
     nextCursor: null,
   }),
-  'GET /orders/*': ({ pathValues: [orderId] }, server) =>
-    server.orders.find(order => order.id === orderId),
+  'GET /orders/*': ({ user, pathValues: [orderId] }, server) =>
+    viewOrderAs(
+      server.orders.find(order => order.id === orderId),
+      user,
+    ),
 };

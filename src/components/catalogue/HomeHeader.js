@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 import { colors, radii, sizes, spacing } from '../../constants';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { AppBar, Icon, IconButton, Text, Touchable, Wordmark } from '../common';
+import NotificationBell from '../notifications/NotificationBell';
 import RatesStrip from './RatesStrip';
 
 /** Home's bar: the ways to find a design, above the metal `rates`. */
@@ -27,6 +28,7 @@ const HomeHeader = ({ rates }) => {
               accessibilityLabel="Quick order"
               onPress={() => navigate('QuickOrder')}
             />
+            <NotificationBell />
           </>
         }
       >

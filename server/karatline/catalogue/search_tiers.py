@@ -72,7 +72,7 @@ def build_exact_tiers(words: list[str]) -> list[Tier]:
     has_prefix = (DESIGNS.c.search_key >= key) & (DESIGNS.c.search_key < key + LAST_CHARACTER)
     tiers = [Tier(Rank.NUMBER_PREFIX, Scan(HAS_ANY_LENGTH & has_prefix, BY_NUMBER))]
 
-    matches_number = has_prefix
+    matches_number: ColumnElement[bool] = has_prefix
     if len(key) >= MIN_SUBSTRING_LENGTH or key.isdigit():
         matches_number = DESIGNS.c.search_key.like(f"%{key}%")
         tiers.append(Tier(Rank.NUMBER_SUBSTRING, Scan(matches_number & ~has_prefix, BY_NUMBER)))

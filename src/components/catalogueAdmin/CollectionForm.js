@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useAccountForm } from '../../features/account/useAccountForm';
+import {
+  collectionSchema,
+  EMPTY_VALUES,
+  MAX_NAME_LENGTH,
+} from '../../features/catalogueAdmin/collectionForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import {
+  useCreateCollectionMutation,
+  useUpdateCollectionMutation,
+} from '../../store/api';
+import { pickChanges } from '../../utils/pickChanges';
+import FormFooter from '../account/FormFooter';
+import { Card, FormTextField, useToast } from '../common';
+import Screen from '../layout/Screen';
+import FormSwitchRow from './FormSwitchRow';
+import PhotoField from './PhotoField';
+
+const CoverField = ({ control }) => {
+  const { field, fieldState } = useController({
+    control,
+    name: 'coverImageUrl',
+  });
+  return (
+    <PhotoField
+      label="Cover"
+      hint="Optional. Buyers see it on their Home screen."
+      error={fieldState.error?.message}
+      maxCount={1}
+      urls={field.value ? [field.value] : []}
+      onChange={([url = null]) => field.onChange(url)}
+    />
+  );
+};
+
+/** Edits `collection`, or creates one when there is none. */
+const CollectionForm = ({ title, collection }) => {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [createCollection] = useCreateCollectionMutation();
+  const [updateCollection] = useUpdateCollectionMutation();
+  const [defaultValues] = useState(() =>
+    pick(collection ?? EMPTY_VALUES, Object.keys(EMPTY_VALUES)),
+  );
+
+  const saveCollection = body =>
+    collection
+      ? updateCollection({
+          collectionId: collection.id,
+          body: pickChanges(body, defaultValues),
+        })
+      : createCollection({ body });
+
+  const form = useAccountForm({
+    schema: collectionSchema,
+    defaultValues,
+    onSubmit: async values => {
+      await saveCollection(values).unwrap();
+      releaseGuard();
+      navigation.goBack();
+      showToast({ message: 'Collection saved' });
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.isDirty);
+
+  return (
+    <Screen
+      scroll
+      title={title}
+      footer={<FormFooter form={form} label="Save collection" />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        maxLength={MAX_NAME_LENGTH}
+        hasCounter={false}
+      />
+      <CoverField control={form.control} />
+      <Card padding="horizontal">
+        <FormSwitchRow
+          control={form.control}
+          name="active"
+          title="Active"
+          subtitle="Buyers can open it. Either way, its designs stay in All designs."
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+export default CollectionForm;

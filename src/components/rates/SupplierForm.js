@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { MAX_LENGTHS } from '../../features/account/formSchemas';
+import { useAccountForm } from '../../features/account/useAccountForm';
+import { supplierSchema } from '../../features/rates/rateRules';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useUpdateSupplierMutation } from '../../store/api';
+import { pickChanges } from '../../utils/pickChanges';
+import FormFooter from '../account/FormFooter';
+import { FormTextField, useConfirm, useToast } from '../common';
+import Screen from '../layout/Screen';
+
+const SupplierForm = ({ title, supplier }) => {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [updateSupplier] = useUpdateSupplierMutation();
+  const [defaultValues] = useState(() =>
+    pick(supplier, Object.keys(supplierSchema.fields)),
+  );
+
+  const confirmCurrency = currency =>
+    confirm({
+      title: `Change the currency to ${currency}?`,
+      message:
+        'Rates and making charges keep their figures and are not converted. Orders already placed keep their currency.',
+      confirmLabel: 'Change currency',
+      cancelLabel: 'Keep editing',
+    });
+
+  const form = useAccountForm({
+    schema: supplierSchema,
+    defaultValues,
+    onSubmit: async values => {
+      const body = pickChanges(values, defaultValues);
+      if (!body.currency || (await confirmCurrency(body.currency))) {
+        await updateSupplier({ body }).unwrap();
+        releaseGuard();
+        navigation.goBack();
+        showToast({ message: 'Supplier details saved' });
+      }
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.isDirty);
+
+  return (
+    <Screen
+      scroll
+      title={title}
+      footer={<FormFooter form={form} label="Save" />}
+    >
+      <FormTextField
+        {...form.getFieldProps('name', 'phone')}
+        label="Business name"
+        hint="The name that your buyers know you by."
+        autoCapitalize="words"
+        autoCorrect={false}
+        textContentType="organizationName"
+        maxLength={MAX_LENGTHS.name}
+        hasCounter={false}
+      />
+      <FormTextField
+        {...form.getFieldProps('phone', 'currency')}
+        label="Phone"
+        hint="The number that buyers call."
+        inputMode="tel"
+        autoComplete="tel"
+        maxLength={MAX_LENGTHS.phone}
+        hasCounter={false}
+      />
+      <FormTextField
+        {...form.getFieldProps('currency')}
+        label="Currency"
+        hint="A three-letter code such as INR, AED or USD."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={3}
+        hasCounter={false}
+      />
+    </Screen>
+  );
+};
+
+export default SupplierForm;

@@ -1,0 +1,144 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+import CollectionRow from '../../components/catalogueAdmin/CollectionRow';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  InlineMessage,
+  List,
+  QueryState,
+  RefreshError,
+  useToast,
+} from '../../components/common';
+import Screen from '../../components/layout/Screen';
+import { colors, spacing } from '../../constants';
+import { useCollectionOrder } from '../../features/catalogueAdmin/useCollectionOrder';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { api } from '../../store/api';
+import { getErrorMessage } from '../../utils/errors';
+
+const ERROR_MESSAGES = {
+  collections_changed:
+    'A collection was added meanwhile. Check the order and save again.',
+};
+
+const AdminCollectionsScreen = ({ navigation }) => {
+  const query = useCachedQuery(api.endpoints.listCollections);
+  const order = useCollectionOrder(query.data);
+  const showToast = useToast();
+  useDiscardGuard(order.isDirty);
+
+  const collectionCount = order.collections.length;
+  const addCollection = () => navigation.navigate('AdminCollectionForm');
+  const saveOrder = async () => {
+    if (await order.save()) {
+      showToast({ message: 'Order saved' });
+    }
+  };
+
+  const renderCollection = ({ item, index }) => {
+    const createMove = toIndex =>
+      order.collections[toIndex] && (() => order.move(index, toIndex));
+    const editCollection = () =>
+      navigation.navigate('AdminCollectionForm', { collectionId: item.id });
+    return (
+      <CollectionRow
+        collection={item}
+        onPress={order.isEditing ? undefined : editCollection}
+        onMoveUp={createMove(index - 1)}
+        onMoveDown={createMove(index + 1)}
+      />
+    );
+  };
+
+  const editingParts = {
+    title: 'Reorder collections',
+    right: (
+      <Button
+        variant="text"
+        size="small"
+        color={colors.textOnBar}
+        label="Cancel"
+        onPress={order.stop}
+        style={styles.barButton}
+      />
+    ),
+    footer: (
+      <>
+        {order.error && (
+          <InlineMessage
+            message={getErrorMessage(order.error, ERROR_MESSAGES)}
+          />
+        )}
+        <Button
+          label="Save order"
+          isLoading={order.isSaving}
+          onPress={saveOrder}
+        />
+      </>
+    ),
+  };
+  const listingParts = {
+    title: 'Collections',
+    right: (
+      <>
+        {collectionCount > 1 && (
+          <IconButton
+            icon={ArrowUpDown}
+            variant="bar"
+            accessibilityLabel="Reorder collections"
+            onPress={order.start}
+          />
+        )}
+        <IconButton
+          icon={Plus}
+          variant="bar"
+          accessibilityLabel="Add a collection"
+          onPress={addCollection}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <Screen {...(order.isEditing ? editingParts : listingParts)}>
+      <List
+        items={order.collections}
+        renderItem={renderCollection}
+        header={
+          <RefreshError
+            error={collectionCount > 0 && query.error}
+            onRetry={query.refetch}
+            style={styles.error}
+          />
+        }
+        empty={
+          <QueryState query={query}>
+            {() => (
+              <EmptyState
+                icon={Layers}
+                title="No collections yet"
+                message="Collections such as Bridal or Everyday Gold group the designs on your buyers' Home screen."
+                actionLabel="Add your first collection"
+                onAction={addCollection}
+              />
+            )}
+          </QueryState>
+        }
+        isRefreshing={query.isRefreshing}
+        onRefresh={query.refresh}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  barButton: { marginRight: spacing.md },
+  error: { marginBottom: spacing.md },
+});
+
+export default AdminCollectionsScreen;

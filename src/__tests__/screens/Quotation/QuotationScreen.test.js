@@ -16,7 +16,12 @@ const AT_COST_MESSAGE = 'With no markup, these amounts equal your cost.';
 const openCart = async options => {
   const design = createDesign({ thumbnailUrl: '/media/r-101.jpg' });
   const server = createFakeServer({ designs: [design] });
-  server.cartLines.push({ userId: server.buyer.id, designId: design.id, size: '14', qty: 2 });
+  server.cartLines.push({
+    userId: server.buyer.id,
+    designId: design.id,
+    size: '14',
+    qty: 2,
+  });
   const app = await renderApp({ server, ...options });
   await openTab('Cart');
   return app;

@@ -1,0 +1,59 @@
+"""Turn a buyer's photo into views: guesses at which part of it shows the piece."""
+
+from collections.abc import Generator
+from dataclasses import dataclass
+
+import numpy as np
+
+from karatline.photo_search.vision.appearance import describe_appearance
+from karatline.photo_search.vision.embedded_picture import crop_embedded_picture
+from karatline.photo_search.vision.foreground import (
+    Subject,
+    crop_subject,
+    select_whole_image,
+    whiten_backdrop,
+)
+from karatline.photo_search.vision.image_features import SUBJECT_SIZE
+from karatline.photo_search.vision.images import Array, GreyImage, RgbImage, convert_to_grey
+from karatline.photo_search.vision.local_features import (
+    LocalFeatures,
+    extract_local_features,
+    mirror_features,
+)
+
+MAX_FEATURE_COUNT = 500
+WHOLE_PHOTO_SIZE = 448
+LIGHT_BACKDROP_LEVEL = 200
+
+
+@dataclass(frozen=True)
+class View:
+    grey: GreyImage
+    features: LocalFeatures
+    mirrored_features: LocalFeatures
+    appearance: Array
+    # True for one object on a plain backdrop. Other views can resemble a design by chance.
+    is_isolated: bool
+
+
+def generate_views(photo: RgbImage) -> Generator[View]:
+    """Yield the views one at a time, so that a search can stop at the first certain match."""
+    subject = crop_subject(photo, SUBJECT_SIZE)
+    yield create_view(subject, is_isolated=subject.has_plain_backdrop)
+    picture = crop_embedded_picture(photo)
+    if picture is not None:
+        yield create_view(crop_subject(picture, SUBJECT_SIZE), is_isolated=False)
+    yield create_view(select_whole_image(photo, WHOLE_PHOTO_SIZE), is_isolated=False)
+
+
+def create_view(subject: Subject, *, is_isolated: bool) -> View:
+    # Catalogue images are mostly on white, and a patch on an outline includes the backdrop.
+    is_on_dark_backdrop = (
+        subject.has_plain_backdrop
+        and not subject.mask.all()
+        and np.median(subject.image[~subject.mask]) < LIGHT_BACKDROP_LEVEL
+    )
+    grey = convert_to_grey(whiten_backdrop(subject) if is_on_dark_backdrop else subject.image)
+    features = extract_local_features(grey, MAX_FEATURE_COUNT)
+    mirrored_features = mirror_features(features, image_width=grey.shape[1])
+    return View(grey, features, mirrored_features, describe_appearance(subject), is_isolated)

@@ -1,6 +1,8 @@
+import PhotoSearchScreen from '../../screens/Search/PhotoSearchScreen';
+
 export const photoSearchRoutes = {
   tabs: {},
-  buyer: {},
+  buyer: { PhotoSearch: PhotoSearchScreen },
   admin: {},
   effects: [],
 };

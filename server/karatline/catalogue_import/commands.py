@@ -1,7 +1,7 @@
 import asyncio
 import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, NoReturn
 
 import typer
 
@@ -41,12 +41,13 @@ def import_designs(
         image_paths = find_image_paths(image_directory, table) if image_directory else {}
         report = asyncio.run(run_import(settings, table, image_paths, is_dry_run=is_dry_run))
     except ApiError as error:
-        sys.exit(f"{error.detail}\nNothing was imported.")
+        abort_import(error.detail)
     except (ImageError, OSError) as error:
-        sys.exit(f"{error}\nNothing was imported.")
-    print_warnings_and_errors(report)
+        abort_import(str(error))
+    for header in report.ignored_columns:
+        typer.echo(f"Skipped unknown column {header!r}", err=True)
     if report.errors:
-        sys.exit("Nothing was imported.")
+        abort_import(format_row_errors(report))
     typer.echo(
         f"{'Dry run' if is_dry_run else 'Imported'}: {report.created_count} created, "
         f"{report.updated_count} updated, {len(report.new_collections)} new collections, "
@@ -95,11 +96,16 @@ async def store_images_with_progress(
         return await store_design_images(media_directory, image_paths, progress_bar.update)
 
 
-def print_warnings_and_errors(report: ImportReport) -> None:
-    for header in report.ignored_columns:
-        typer.echo(f"Skipped unknown column {header!r}", err=True)
+def format_row_errors(report: ImportReport) -> str:
+    lines = []
     for error in report.errors:
         location = f"Row {error.row}, {error.column}" if error.column else f"Row {error.row}"
-        typer.echo(f"{location}: {error.message}", err=True)
+        lines.append(f"{location}: {error.message}")
     if report.has_more_errors:
-        typer.echo(f"Only the first {len(report.errors)} errors are listed.", err=True)
+        lines.append(f"Only the first {len(report.errors)} errors are listed.")
+    return "\n".join(lines)
+
+
+def abort_import(reason: str) -> NoReturn:
+    typer.echo(f"{reason}\nNothing was imported.", err=True)
+    raise typer.Exit(1)

@@ -61,7 +61,9 @@ def read_sheet(content: bytes) -> Sheet:
 
 
 def read_csv(content: bytes) -> Sheet:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    # Most UTF-8 also decodes as Windows-1252, and can score better as such.
+    match = max(matches, key=lambda match: match.encoding.startswith("utf"), default=None)
     text = str(match)
     if match is None or "\0" in text:
         raise FileError(UNREADABLE_MESSAGE)

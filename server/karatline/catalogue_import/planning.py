@@ -158,5 +158,6 @@ def get_collection_key(name: str) -> str:
 
 
 def describe_validation_error(error: ErrorDetails) -> str:
-    template = MESSAGES_BY_ERROR_TYPE.get(error["type"])
+    is_text_too_long = error["type"] == "too_long" and isinstance(error["input"], str)
+    template = MESSAGES_BY_ERROR_TYPE.get("string_too_long" if is_text_too_long else error["type"])
     return template.format(**error.get("ctx", {})) if template else f"{error['msg']}."

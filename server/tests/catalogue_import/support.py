@@ -1,8 +1,11 @@
 import csv
 import io
 from collections.abc import Iterable, Mapping, Sequence
+from typing import Any
 
 from openpyxl import Workbook
+
+from tests.support.users import SignedInUser
 
 RING = {
     "designNo": "R-101",
@@ -39,3 +42,7 @@ def save_workbook(workbook: Workbook) -> bytes:
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()
+
+
+async def list_designs(admin: SignedInUser) -> Any:
+    return (await admin.client.get("/designs")).json()["items"]

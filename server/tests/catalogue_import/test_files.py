@@ -27,6 +27,13 @@ def test_encodings_and_delimiters_give_the_same_values(encoding: str, delimiter:
     assert row.values[Column.NAME] == "Rivière “Café”; plain, 2"
 
 
+@pytest.mark.parametrize("name", ["绩盗苯犊绩盗苯犊", "सोने की अंगूठी", "Zoë"])
+def test_utf_8_without_a_byte_order_mark_is_never_read_as_a_code_page(name: str) -> None:
+    [row] = parse_file(build_csv(RING | {"name": name})).rows
+
+    assert row.values[Column.NAME] == name
+
+
 def test_rows_below_a_title_and_empty_rows_keep_their_spreadsheet_numbers() -> None:
     content = b"Design numbers, January\n\nDesign No.; NET WT (g) \n;\nR-1;4,5\n\nR-2;5\n"
 

@@ -24,7 +24,7 @@ from karatline.catalogue.schemas import CollectionCreate
 from karatline.catalogue_import.images import match_images, store_design_images, store_image_file
 from karatline.catalogue_import.rows import parse_file
 from karatline.catalogue_import.service import import_designs
-from karatline.database import Database
+from karatline.database import begin_command_transaction
 from karatline.rates.models import Purity
 from karatline.rates.schemas import SupplierUpdate
 from karatline.rates.service import set_rate, update_supplier
@@ -73,21 +73,17 @@ async def load_designs(session: AsyncSession, media_directory: Path) -> None:
 
 
 async def seed_database(settings: Settings, *, is_empty: bool) -> None:
-    database = Database(settings)
-    try:
-        async with database.begin_transaction() as session:
-            if (await session.exec(select(User.id).limit(1))).first():
-                return
-            admin = await load_admin(session, LOGINS["admin"])
-            if is_empty:
-                return
-            for login in LOGINS["buyers"]:
-                await load_buyer(session, login)
-            await load_supplier(session, admin.id)
-            await load_collections(session, settings.media_directory)
-            await load_designs(session, settings.media_directory)
-    finally:
-        await database.close()
+    async with begin_command_transaction(settings) as session:
+        if (await session.exec(select(User.id).limit(1))).first():
+            return
+        admin = await load_admin(session, LOGINS["admin"])
+        if is_empty:
+            return
+        for login in LOGINS["buyers"]:
+            await load_buyer(session, login)
+        await load_supplier(session, admin.id)
+        await load_collections(session, settings.media_directory)
+        await load_designs(session, settings.media_directory)
 
 
 def main(

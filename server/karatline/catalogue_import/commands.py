@@ -10,7 +10,7 @@ from karatline.catalogue_import import service
 from karatline.catalogue_import.images import ImageError, match_images, store_design_images
 from karatline.catalogue_import.rows import DesignTable, parse_file
 from karatline.catalogue_import.schemas import ImportReport
-from karatline.database import Database
+from karatline.database import begin_command_transaction
 from karatline.errors import ApiError
 from karatline.settings import DatabaseSettings, load_settings
 
@@ -70,20 +70,14 @@ async def run_import(
     *,
     is_dry_run: bool,
 ) -> ImportReport:
-    database = Database(settings)
-    try:
-        # Converting photos can take an hour, so rows are checked first and nothing is locked.
-        async with database.open_read_session() as session:
-            report = await service.import_designs(session, table, is_dry_run=True)
-        if report.errors or is_dry_run:
-            return report
-        image_urls = await store_images_with_progress(settings.media_directory, image_paths)
-        async with database.begin_transaction() as session:
-            return await service.import_designs(
-                session, table, is_dry_run=False, image_urls=image_urls
-            )
-    finally:
-        await database.close()
+    # Converting photos can take an hour, so rows are checked first and nothing stays locked.
+    async with begin_command_transaction(settings) as session:
+        report = await service.import_designs(session, table, is_dry_run=True)
+    if report.errors or is_dry_run:
+        return report
+    image_urls = await store_images_with_progress(settings.media_directory, image_paths)
+    async with begin_command_transaction(settings) as session:
+        return await service.import_designs(session, table, is_dry_run=False, image_urls=image_urls)
 
 
 async def store_images_with_progress(

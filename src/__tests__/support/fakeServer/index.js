@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 import { createDesign, createRate, createUser } from '../factories';
+import { ADMIN_ROUTES } from './adminRoutes';
 import { authenticate, AUTH_ROUTES } from './authRoutes';
 import { CATALOGUE_ROUTES } from './catalogueRoutes';
 import { findSchemaViolation, matchRoute } from './checkResponse';
@@ -10,6 +11,7 @@ import { ORDER_STATUS_ROUTES } from './orderStatusRoutes';
 export { ConnectionError, HttpError };
 
 const DEFAULT_ROUTES = {
+  ...ADMIN_ROUTES,
   ...AUTH_ROUTES,
   ...CATALOGUE_ROUTES,
   ...ORDERING_ROUTES,

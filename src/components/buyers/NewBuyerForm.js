@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { spacing } from '../../constants';
+import { useAccountForm } from '../../features/account/useAccountForm';
+import {
+  NEW_BUYER_VALUES,
+  newBuyerSchema,
+} from '../../features/buyers/buyerForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { api, sendMutation } from '../../store/api';
+import FormFooter from '../account/FormFooter';
+import { Button, IconBadge, Text } from '../common';
+import Screen from '../layout/Screen';
+import BuyerFields from './BuyerFields';
+import SignInDetails from './SignInDetails';
+
+/** The screen that creates a buyer and then hands over their sign-in details. */
+const NewBuyerForm = () => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [signInDetails, setSignInDetails] = useState(null);
+  const form = useAccountForm({
+    schema: newBuyerSchema,
+    defaultValues: NEW_BUYER_VALUES,
+    onSubmit: async body => {
+      const buyer = await dispatch(
+        sendMutation(api.endpoints.createBuyer, { body }),
+      );
+      Keyboard.dismiss();
+      setSignInDetails({ buyer, temporaryPassword: body.temporaryPassword });
+    },
+  });
+  useDiscardGuard(form.isDirty && !signInDetails);
+
+  if (signInDetails) {
+    return (
+      <Screen
+        // A new key resets the scroll position of the form.
+        key="created"
+        scroll
+        title="Buyer added"
+        footer={
+          <Button
+            variant="outline"
+            label="Done"
+            onPress={() => navigation.goBack()}
+          />
+        }
+      >
+        <IconBadge icon={Check} tone="success" size={64} style={styles.badge} />
+        <Text role="heading" aria-level={2} variant="heading" align="center">
+          {signInDetails.buyer.businessName}
+        </Text>
+        <SignInDetails {...signInDetails} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll
+      title="New buyer"
+      footer={<FormFooter form={form} label="Add buyer" />}
+    >
+      <BuyerFields form={form} isNew />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'center', marginTop: spacing.sm },
+});
+
+export default NewBuyerForm;

@@ -1,0 +1,86 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants';
+import { useTemplateShare } from '../../features/catalogueImport/useTemplateShare';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Divider,
+  ListRow,
+  SectionHeader,
+} from '../common';
+
+const COLUMN_EXAMPLES = [
+  ['designNo', 'R-101'],
+  ['name', 'Classic Court Band'],
+  ['collections', 'Bridal | Temple Gold'],
+  ['category', 'Ring'],
+  ['purity', '22K, 18K, 14K or 925'],
+  ['grossWeight', '4.250'],
+  ['netWeight', '4.000'],
+  ['stoneDetails', 'Ruby 1 pc 1.25 ct'],
+  ['makingCharge', '500'],
+  ['makingType', 'Per gram or per piece'],
+  ['sizes', '12 | 14 | 16'],
+  ['isNewArrival', 'Yes or no'],
+];
+
+/** Explains the import before a file is chosen. */
+const ImportGuide = () => {
+  const { isSharing, shareTemplate } = useTemplateShare();
+  return (
+    <View style={styles.guide}>
+      <Card padding="horizontal">
+        <ListRow
+          icon={FileSpreadsheet}
+          title="One row for each design"
+          subtitle="An Excel or CSV file of up to 50,000 rows."
+        />
+        <Divider />
+        <ListRow
+          icon={RefreshCw}
+          title="Known design numbers are updated"
+          subtitle="Photos, and any column that you leave out, stay as they are."
+        />
+        <Divider />
+        <ListRow
+          icon={ListChecks}
+          title="You see a check first"
+          subtitle="Nothing changes until you confirm."
+        />
+      </Card>
+      <Button
+        variant="outline"
+        icon={Share2}
+        label="Share the template"
+        isLoading={isSharing}
+        onPress={shareTemplate}
+      />
+      <SectionHeader
+        variant="overline"
+        title="Column headings and examples"
+        style={styles.heading}
+      />
+      <Card>
+        {COLUMN_EXAMPLES.map(([heading, example], index) => (
+          <Fragment key={heading}>
+            {index > 0 && <Divider gap={spacing.xs} />}
+            <DetailRow label={heading} value={example} />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  guide: { gap: spacing.md },
+  heading: { marginTop: spacing.sm },
+});
+
+export default ImportGuide;

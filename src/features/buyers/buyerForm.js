@@ -1,0 +1,26 @@
+import { object } from 'yup';
+import {
+  contactSchema,
+  emailRule,
+  newPasswordRule,
+} from '../account/formSchemas';
+
+export const buyerSchema = contactSchema.shape({
+  email: emailRule.required("Enter the buyer's e-mail address"),
+});
+
+export const temporaryPasswordSchema = object({
+  temporaryPassword: newPasswordRule,
+});
+
+export const newBuyerSchema = buyerSchema.concat(temporaryPasswordSchema);
+
+export const NEW_BUYER_VALUES = {
+  businessName: '',
+  contactName: '',
+  phone: '',
+  email: '',
+  temporaryPassword: '',
+  deliveryAddress: '',
+  taxId: '',
+};

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useToast } from '../../components/common';
+import { usePlatform } from '../../hooks/usePlatform';
+import { api, fetchFresh } from '../../store/api';
+import { getErrorMessage } from '../../utils/errors';
+
+export const useTemplateShare = () => {
+  const dispatch = useDispatch();
+  const { files } = usePlatform();
+  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+
+  const shareTemplate = async () => {
+    setIsSharing(true);
+    try {
+      const text = await dispatch(fetchFresh(api.endpoints.getImportTemplate));
+      const path = await files.writeTextFile({
+        fileName: 'karatline-designs.csv',
+        text,
+      });
+      await files.shareFile({
+        path,
+        mimeType: 'text/csv',
+        title: 'Import template',
+      });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error) });
+    }
+    setIsSharing(false);
+  };
+
+  return { isSharing, shareTemplate };
+};

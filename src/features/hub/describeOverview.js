@@ -1,0 +1,54 @@
+import { isToday } from 'date-fns/isToday';
+import { formatDate, formatTime } from '../../utils/format';
+
+/** The server stops counting at `countLimit`. */
+export const formatBoundedCount = (count, countLimit) =>
+  count >= countLimit ? `${countLimit}+` : String(count);
+
+export const describeActiveCount = (count, countLimit) =>
+  count === 0 ? 'None yet' : `${formatBoundedCount(count, countLimit)} active`;
+
+export const describeRatesAge = updatedAt => {
+  if (updatedAt === null) {
+    return 'Not set';
+  }
+  return isToday(new Date(updatedAt))
+    ? `Set today, ${formatTime(updatedAt)}`
+    : `Set ${formatDate(updatedAt)}`;
+};
+
+/** Returns the first day's steps in the order in which they build on each other. */
+export const listSetupSteps = overview => [
+  {
+    title: 'Set your metal rates',
+    description: 'Every amount is worked out from them.',
+    routeName: 'AdminRates',
+    isDone: overview.ratesUpdatedAt !== null,
+  },
+  {
+    title: 'Create a collection',
+    description: 'Buyers browse your designs by collection.',
+    routeName: 'AdminCollectionForm',
+    isDone: overview.collectionCount > 0,
+  },
+  {
+    title: 'Add a design',
+    description: 'With its weights, making charge and photos.',
+    routeName: 'AdminDesignForm',
+    isDone: overview.designCount > 0,
+  },
+  {
+    title: 'Add a buyer',
+    description: 'Only buyers that you add can sign in.',
+    routeName: 'AdminBuyerForm',
+    isDone: overview.buyerCount > 0,
+  },
+];
+
+/** A supplier with orders is past the checklist, even after skipping a step. */
+export const isFirstDay = overview =>
+  overview.orderCounts.every(({ count }) => count === 0) &&
+  listSetupSteps(overview).some(step => !step.isDone);
+
+export const describeUnpricedPurities = purities =>
+  `No rate is set for ${purities.join(', ')}, so buyers cannot order those designs.`;

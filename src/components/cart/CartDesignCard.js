@@ -45,7 +45,7 @@ const CartDesignCard = ({ designId }) => {
             )
           }
         />
-        <Divider style={styles.divider} />
+        <Divider gap={spacing.sm} />
       </View>
       {lineKeys.map(lineKey => (
         <CartLineRow key={lineKey} lineKey={lineKey} />
@@ -58,11 +58,11 @@ const CartDesignCard = ({ designId }) => {
 const styles = StyleSheet.create({
   card: { paddingBottom: 10 },
   header: {
+    gap: spacing.xs,
     paddingTop: sizes.cardPadding,
     paddingHorizontal: sizes.cardPadding,
   },
   editButton: { marginHorizontal: -spacing.md },
-  divider: { marginTop: spacing.md, marginBottom: 6 },
   remark: { paddingHorizontal: sizes.cardPadding },
 });
 

@@ -79,7 +79,12 @@ const CartFooter = () => {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '44%',
+    paddingHorizontal: spacing.sm,
+  },
 });
 
 export default CartFooter;

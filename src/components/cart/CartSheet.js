@@ -135,7 +135,7 @@ const CartSheet = ({ design, isVisible, onClose }) => {
         </>
       }
     >
-      <Divider style={styles.divider} />
+      <Divider gap={2} />
       {draft.lines.map(line => (
         <SizeRow
           key={line.size}
@@ -171,7 +171,6 @@ const CartSheet = ({ design, isVisible, onClose }) => {
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
-  divider: { marginTop: spacing.xs },
   sizeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   size: { minWidth: 76, maxWidth: '35%' },
   weight: { flex: 1 },

@@ -12,7 +12,7 @@ const OrderTermsCard = ({ cart, onEditContact }) => {
     cart.lines.some(line => line.design.purity === rate.purity),
   );
   const contactLines = [
-    [contactName, phone].filter(Boolean).join(' · '),
+    [contactName, phone.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · '),
     deliveryAddress || 'No delivery address yet',
     taxId && `Tax ID ${taxId}`,
   ];

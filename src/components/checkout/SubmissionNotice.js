@@ -27,7 +27,7 @@ const SubmissionNotice = ({ style }) => {
     return (
       <InlineMessage
         tone="warning"
-        message="We do not know yet whether your order went through. Nothing is sent again unless you confirm it."
+        message="We do not know yet whether your order went through. It will not be sent twice."
         actionLabel={isChecking ? 'Checking…' : 'Check now'}
         onAction={check}
         style={style}

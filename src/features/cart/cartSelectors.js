@@ -43,6 +43,11 @@ const applyEdits = (confirmedLines, edits) => {
 export const selectRates = state => state.cart.rates;
 export const selectIsCartLoaded = state => state.cart.isLoaded;
 
+export const selectConfirmedLineKeys = createSelector(
+  [state => state.cart.lines],
+  lines => new Set(lines.map(getLineKey)),
+);
+
 /** The confirmed lines with the queued edits applied, at the last known rates. */
 export const selectCartLines = createSelector(
   [

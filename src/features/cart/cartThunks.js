@@ -8,20 +8,31 @@ import {
   MAX_QTY,
   MAX_REMARK_LENGTH,
 } from './cartRules';
-import { selectCartLinesByKey } from './cartSelectors';
+import { selectCartLinesByKey, selectConfirmedLineKeys } from './cartSelectors';
 
-const createEdit = ({ design, size, qty, remark }, currentLine) => ({
-  key: getLineKey({ designId: design.id, size }),
-  label: formatLineName({ designNo: design.designNo, size }),
-  body: {
-    designId: design.id,
-    size,
+const getKey = ({ design, size }) => getLineKey({ designId: design?.id, size });
+
+const createEdit = (line, state) => {
+  const { design, size, qty, remark } = line;
+  const key = getKey(line);
+  const currentRemark = selectCartLinesByKey(state).get(key)?.remark;
+  const values = {
+    qty,
     // An omitted remark is kept, which leaves another phone's remark in place.
-    ...(qty === 0
-      ? { isRemoved: true }
-      : { qty, remark: remark === currentLine?.remark ? undefined : remark }),
-  },
-});
+    remark: remark === currentRemark ? undefined : remark,
+    // Lets the server refuse the edit if another phone has ordered the line.
+    isExistingLine: selectConfirmedLineKeys(state).has(key),
+  };
+  return {
+    key,
+    label: formatLineName({ designNo: design.designNo, size }),
+    body: {
+      designId: design.id,
+      size,
+      ...(qty === 0 ? { isRemoved: true } : values),
+    },
+  };
+};
 
 /**
  * Sets `lines` of `{design, size, qty, remark}` in the cart; a `qty` of 0
@@ -29,10 +40,8 @@ const createEdit = ({ design, size, qty, remark }, currentLine) => ({
  */
 export const setCartLines = lines => (dispatch, getState) => {
   const linesByKey = selectCartLinesByKey(getState());
-  const getCurrentLine = ({ design, size }) =>
-    linesByKey.get(getLineKey({ designId: design.id, size }));
   const changedLines = lines.filter(line => {
-    const currentLine = getCurrentLine(line);
+    const currentLine = linesByKey.get(getKey(line));
     return currentLine
       ? line.qty !== currentLine.qty || line.remark !== currentLine.remark
       : line.qty > 0;
@@ -41,7 +50,7 @@ export const setCartLines = lines => (dispatch, getState) => {
     dispatch(
       editsQueued({
         queueName: 'cart',
-        edits: changedLines.map(line => createEdit(line, getCurrentLine(line))),
+        edits: changedLines.map(line => createEdit(line, getState())),
         designs: changedLines.map(line => line.design),
       }),
     );
@@ -69,7 +78,7 @@ export const addToCart = items => (dispatch, getState) => {
 
   for (const item of items) {
     const { design, size } = item;
-    const key = getLineKey({ designId: design?.id, size });
+    const key = getKey(item);
     const currentLine = linesByKey.get(key);
     const qty = (currentLine?.qty ?? 0) + item.qty;
     const remark = joinRemarks(currentLine?.remark, item.remark);

@@ -76,7 +76,7 @@ const CartScreen = ({ navigation, route }) => {
           style={styles.barButton}
         />
       }
-      footer={<CartFooter />}
+      footer={(isLoaded || designIds.length > 0) && <CartFooter />}
     >
       <List
         {...inputScrollProps}

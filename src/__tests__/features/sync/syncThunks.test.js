@@ -142,3 +142,18 @@ test('a long queue is sent in batches of 500', async () => {
     [...designs].reverse(),
   );
 });
+
+test('an edit says whether the server had confirmed its line', async () => {
+  const phone = await createTestPhone();
+  setLine(phone, { qty: 1 });
+  await syncCart(phone);
+  setLine(phone, { qty: 2 });
+  setLine(phone, { size: '16', qty: 1 });
+
+  await syncCart(phone);
+
+  expect(getLastBatch(phone.server)).toMatchObject([
+    { isExistingLine: true },
+    { isExistingLine: false },
+  ]);
+});

@@ -12,12 +12,12 @@ export const useDeviceSignOut = () => {
   const [revokeOtherSessions, { isLoading: isSigningOutOthers }] =
     useRevokeOtherSessionsMutation();
 
-  const confirmAndRevoke = async (deviceLabel, revoke) => {
+  const confirmAndRevoke = async (deviceLabel, confirmLabel, revoke) => {
     const isConfirmed = await confirm({
       title: `Sign out ${deviceLabel}?`,
       message:
         'The next time a signed-out device connects, your data is erased from it.',
-      confirmLabel: 'Sign out',
+      confirmLabel,
       isDestructive: true,
     });
     if (!isConfirmed) {
@@ -33,9 +33,13 @@ export const useDeviceSignOut = () => {
 
   return {
     signOutDevice: ({ id, deviceName }) =>
-      confirmAndRevoke(deviceName, () => revokeSession({ sessionId: id })),
+      confirmAndRevoke(deviceName, 'Sign out device', () =>
+        revokeSession({ sessionId: id }),
+      ),
     signOutOthers: () =>
-      confirmAndRevoke('all other devices', () => revokeOtherSessions()),
+      confirmAndRevoke('all other devices', 'Sign out devices', () =>
+        revokeOtherSessions(),
+      ),
     pendingDeviceId: revocation.isLoading && revocation.originalArgs.sessionId,
     isSigningOutOthers,
   };

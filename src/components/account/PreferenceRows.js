@@ -3,8 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useNotificationSetting } from '../../features/account/useNotificationSetting';
 import { usePreference } from '../../features/preferences/usePreference';
 import { usePlatform } from '../../hooks/usePlatform';
-import { InlineMessage, SwitchRow } from '../common';
-import RowGroup from './RowGroup';
+import { InlineMessage, RowGroup, SwitchRow } from '../common';
 
 const PreferenceRows = ({ hasShowroomMode }) => {
   const { openSettings } = usePlatform();

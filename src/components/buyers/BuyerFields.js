@@ -17,7 +17,7 @@ const NAME_INPUT_PROPS = {
   maxLength: MAX_LENGTHS.name,
 };
 
-/** The fields of a `form` from `useAccountForm`. A new buyer also gets a password. */
+/** The fields of a `form` from `useApiForm`. A new buyer also gets a password. */
 const BuyerFields = ({ form, isNew = false }) => (
   <>
     <FormTextField

@@ -4,12 +4,11 @@ import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { buyerSchema } from '../../features/buyers/buyerForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateBuyerMutation } from '../../store/api';
-import FormFooter from '../account/FormFooter';
-import { SectionHeader, useToast } from '../common';
+import { FormFooter, SectionHeader, useToast } from '../common';
 import Screen from '../layout/Screen';
 import BuyerActions from './BuyerActions';
 import BuyerFields from './BuyerFields';
@@ -22,7 +21,7 @@ const EditBuyerForm = ({ buyer }) => {
   const [defaultValues] = useState(() =>
     pick(buyer, Object.keys(buyerSchema.fields)),
   );
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: buyerSchema,
     defaultValues,
     onSubmit: async values => {

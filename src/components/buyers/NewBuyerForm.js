@@ -4,15 +4,14 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { spacing } from '../../constants';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import {
   NEW_BUYER_VALUES,
   newBuyerSchema,
 } from '../../features/buyers/buyerForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { api, sendMutation } from '../../store/api';
-import FormFooter from '../account/FormFooter';
-import { Button, IconBadge, Text } from '../common';
+import { Button, FormFooter, IconBadge, Text } from '../common';
 import Screen from '../layout/Screen';
 import BuyerFields from './BuyerFields';
 import SignInDetails from './SignInDetails';
@@ -22,7 +21,7 @@ const NewBuyerForm = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const [signInDetails, setSignInDetails] = useState(null);
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: newBuyerSchema,
     defaultValues: NEW_BUYER_VALUES,
     onSubmit: async body => {

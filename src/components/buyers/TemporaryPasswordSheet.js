@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { colors, spacing } from '../../constants';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { temporaryPasswordSchema } from '../../features/buyers/buyerForm';
 import { api, sendMutation } from '../../store/api';
-import FormFooter from '../account/FormFooter';
-import { BottomSheet, Text } from '../common';
+import { BottomSheet, FormFooter, Text } from '../common';
 import SignInDetails from './SignInDetails';
 import TemporaryPasswordField from './TemporaryPasswordField';
 
@@ -14,7 +13,7 @@ import TemporaryPasswordField from './TemporaryPasswordField';
 const SheetContent = ({ buyer }) => {
   const dispatch = useDispatch();
   const [savedPassword, setSavedPassword] = useState(null);
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: temporaryPasswordSchema,
     defaultValues: { temporaryPassword: '' },
     onSubmit: async body => {

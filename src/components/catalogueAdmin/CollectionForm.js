@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import {
   collectionSchema,
   EMPTY_VALUES,
@@ -14,8 +14,7 @@ import {
   useUpdateCollectionMutation,
 } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import FormFooter from '../account/FormFooter';
-import { Card, FormTextField, useToast } from '../common';
+import { Card, FormFooter, FormTextField, useToast } from '../common';
 import Screen from '../layout/Screen';
 import FormSwitchRow from './FormSwitchRow';
 import PhotoField from './PhotoField';
@@ -55,7 +54,7 @@ const CollectionForm = ({ title, collection }) => {
         })
       : createCollection({ body });
 
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: collectionSchema,
     defaultValues,
     onSubmit: async values => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import {
   convertDesignToValues,
   convertValuesToBody,
@@ -17,11 +17,11 @@ import {
   useUpdateDesignMutation,
 } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import FormFooter from '../account/FormFooter';
 import {
   Card,
   Divider,
   FormChipField,
+  FormFooter,
   InlineMessage,
   SectionHeader,
   useToast,
@@ -69,7 +69,7 @@ const DesignForm = ({ title, design, collections, defaultMakingType }) => {
         })
       : createDesign({ body });
 
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: designSchema,
     defaultValues,
     onSubmit: async values => {

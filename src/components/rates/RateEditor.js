@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { spacing } from '../../constants';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import {
   formatChange,
   getMetalName,
@@ -40,7 +40,7 @@ const RateEditor = ({ purity, currentRate, onClose }) => {
       cancelLabel: 'Keep editing',
     });
 
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: rateSchema,
     defaultValues: { ratePerGram: String(currentRate ?? '') },
     onSubmit: async values => {

@@ -1,8 +1,7 @@
 import { addPreviousRates, formatChange } from '../../features/rates/rateRules';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { formatDateTime } from '../../utils/format';
-import RowGroup from '../account/RowGroup';
-import { ListRow, Tag } from '../common';
+import { ListRow, RowGroup, Tag } from '../common';
 
 const VISIBLE_CHANGE_COUNT = 12;
 

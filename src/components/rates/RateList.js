@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PURITIES } from '../../constants';
-import RowGroup from '../account/RowGroup';
+import { RowGroup } from '../common';
 import RateEditor from './RateEditor';
 import RateRow from './RateRow';
 

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { MAX_LENGTHS } from '../../features/account/formSchemas';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { supplierSchema } from '../../features/rates/rateRules';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateSupplierMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import FormFooter from '../account/FormFooter';
-import { FormTextField, useConfirm, useToast } from '../common';
+import { FormFooter, FormTextField, useConfirm, useToast } from '../common';
 import Screen from '../layout/Screen';
 
 const SupplierForm = ({ title, supplier }) => {
@@ -29,7 +28,7 @@ const SupplierForm = ({ title, supplier }) => {
       cancelLabel: 'Keep editing',
     });
 
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: supplierSchema,
     defaultValues,
     onSubmit: async values => {

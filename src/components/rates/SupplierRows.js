@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { MAKING_TYPE_LABELS, MAKING_TYPE_OPTIONS } from '../../constants';
 import { useUpdateSupplierMutation } from '../../store/api';
 import { getErrorMessage } from '../../utils/errors';
-import RowGroup from '../account/RowGroup';
-import { InlineMessage, ListRow, OptionSheet } from '../common';
+import { InlineMessage, ListRow, OptionSheet, RowGroup } from '../common';
 
 const describeSupplier = ({ name, phone, currency }) =>
   name

@@ -2,11 +2,15 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import FormFooter from '../../components/account/FormFooter';
-import { FormTextField, TextField, useToast } from '../../components/common';
+import {
+  FormFooter,
+  FormTextField,
+  TextField,
+  useToast,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { contactSchema, MAX_LENGTHS } from '../../features/account/formSchemas';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { selectUser } from '../../features/session/sessionSlice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateMeMutation } from '../../store/api';
@@ -20,7 +24,7 @@ const ContactDetailsScreen = ({ navigation }) => {
     pick(user, Object.keys(contactSchema.fields)),
   );
 
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: contactSchema,
     defaultValues,
     onSubmit: async values => {

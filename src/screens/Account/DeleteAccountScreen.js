@@ -1,20 +1,20 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useDispatch } from 'react-redux';
-import FormFooter from '../../components/account/FormFooter';
-import RowGroup from '../../components/account/RowGroup';
 import {
+  FormFooter,
   FormTextField,
   IconBadge,
   InlineMessage,
   ListRow,
+  RowGroup,
   useConfirm,
 } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { deleteAccount } from '../../features/account/accountThunks';
 import { deletionSchema } from '../../features/account/formSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../../features/account/inputProps';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { useDataSummary } from '../../features/account/useDataSummary';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { formatCount } from '../../utils/format';
@@ -28,14 +28,20 @@ const DELETION_DIALOG = {
   isDestructive: true,
 };
 
+const MESSAGES_BY_CODE = {
+  orders_open:
+    'You have an open order. Delete your account once it is delivered or cancelled.',
+};
+
 const DeleteAccountScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const openOrderCount = useDataSummary().data?.openOrderCount;
   const isBlocked = openOrderCount > 0;
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: deletionSchema,
     defaultValues: { password: '' },
+    messagesByCode: MESSAGES_BY_CODE,
     onSubmit: async ({ password }) => {
       if (await confirm(DELETION_DIALOG)) {
         await dispatch(deleteAccount(password));

@@ -1,10 +1,10 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import partition from 'lodash/partition';
-import RowGroup from '../../components/account/RowGroup';
 import {
   Button,
   ListRow,
   QueryState,
+  RowGroup,
   SkeletonRows,
   Text,
 } from '../../components/common';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
-import FormFooter from '../../components/account/FormFooter';
 import NewPasswordFields from '../../components/account/NewPasswordFields';
 import {
+  FormFooter,
   FormTextField,
   InlineMessage,
   useToast,
@@ -10,13 +10,13 @@ import Screen from '../../components/layout/Screen';
 import { changePassword } from '../../features/account/accountThunks';
 import { passwordChangeSchema } from '../../features/account/formSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../../features/account/inputProps';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
 const PasswordScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
     onSubmit: async values => {

@@ -1,18 +1,17 @@
 import { useDispatch } from 'react-redux';
 import AuthLayout from '../../components/account/AuthLayout';
-import FormFooter from '../../components/account/FormFooter';
 import NewPasswordFields from '../../components/account/NewPasswordFields';
-import { Button, Text } from '../../components/common';
+import { Button, FormFooter, Text } from '../../components/common';
 import { colors } from '../../constants';
 import { changePassword } from '../../features/account/accountThunks';
 import { firstPasswordSchema } from '../../features/account/formSchemas';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { signOut } from '../../features/session/sessionThunks';
 
 /** The only screen of an account whose password is temporary. */
 const FirstPasswordScreen = () => {
   const dispatch = useDispatch();
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: firstPasswordSchema,
     defaultValues: { newPassword: '', confirmation: '' },
     onSubmit: values => dispatch(changePassword(values)),

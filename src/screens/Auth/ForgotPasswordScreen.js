@@ -1,8 +1,8 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import FormFooter from '../../components/account/FormFooter';
 import {
   Button,
   EmptyState,
+  FormFooter,
   FormTextField,
   Text,
 } from '../../components/common';
@@ -10,14 +10,14 @@ import Screen from '../../components/layout/Screen';
 import { colors } from '../../constants';
 import { forgotPasswordSchema } from '../../features/account/formSchemas';
 import { EMAIL_INPUT_PROPS } from '../../features/account/inputProps';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { useRequestPasswordResetMutation } from '../../store/api';
 
 const TITLE = 'Forgot password';
 
 const ForgotPasswordScreen = ({ navigation, route }) => {
   const [requestReset, request] = useRequestPasswordResetMutation();
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: forgotPasswordSchema,
     defaultValues: { email: route.params.email },
     onSubmit: body => requestReset({ body }).unwrap(),

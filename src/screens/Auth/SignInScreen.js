@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AuthLayout from '../../components/account/AuthLayout';
-import FormFooter from '../../components/account/FormFooter';
 import {
   Button,
+  FormFooter,
   FormTextField,
   InlineMessage,
   Text,
@@ -14,7 +14,7 @@ import {
   CURRENT_PASSWORD_INPUT_PROPS,
   EMAIL_INPUT_PROPS,
 } from '../../features/account/inputProps';
-import { useAccountForm } from '../../features/account/useAccountForm';
+import { useApiForm } from '../../hooks/useApiForm';
 import { useOpenPrivacyPage } from '../../features/account/useOpenPrivacyPage';
 import {
   selectSignOutReason,
@@ -28,13 +28,18 @@ const NOTICES_BY_REASON = {
   deleted: { tone: 'success', message: 'Your account has been deleted.' },
 };
 
+const MESSAGES_BY_CODE = {
+  invalid_credentials: 'Account not recognised; contact your supplier',
+};
+
 const SignInScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const notice = NOTICES_BY_REASON[useSelector(selectSignOutReason)];
   const openPrivacyPage = useOpenPrivacyPage();
-  const form = useAccountForm({
+  const form = useApiForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
+    messagesByCode: MESSAGES_BY_CODE,
     onSubmit: credentials => {
       dispatch(signOutReasonCleared());
       return dispatch(signIn(credentials));

@@ -1,19 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { applyFieldErrors, getErrorMessage } from '../../utils/errors';
-
-const MESSAGES_BY_CODE = {
-  invalid_credentials: 'Account not recognised; contact your supplier',
-  orders_open:
-    'You have an open order. Delete your account once it is delivered or cancelled.',
-};
+import { applyFieldErrors, getErrorMessage } from '../utils/errors';
 
 /**
  * A form whose `onSubmit(values)` rejects with an API error. An error about a
- * field appears beside that field, and any other becomes `errorMessage`.
+ * field appears beside that field, and any other becomes `errorMessage`,
+ * for which `messagesByCode` overrides the default texts.
  */
-export const useAccountForm = ({ schema, defaultValues, onSubmit }) => {
+export const useApiForm = ({
+  schema,
+  defaultValues,
+  messagesByCode,
+  onSubmit,
+}) => {
   const { control, formState, getValues, handleSubmit, setError, setFocus } =
     useForm({ resolver: yupResolver(schema), defaultValues });
   const [errorMessage, setErrorMessage] = useState(null);
@@ -24,7 +24,7 @@ export const useAccountForm = ({ schema, defaultValues, onSubmit }) => {
       await onSubmit(values);
     } catch (error) {
       if (!applyFieldErrors(error, setError)) {
-        setErrorMessage(getErrorMessage(error, MESSAGES_BY_CODE));
+        setErrorMessage(getErrorMessage(error, messagesByCode));
       }
     }
   };

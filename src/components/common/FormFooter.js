@@ -1,6 +1,7 @@
-import { Button, InlineMessage } from '../common';
+import Button from './Button';
+import InlineMessage from './InlineMessage';
 
-/** The submit button of a `useAccountForm`, below its error. */
+/** The submit button of a `useApiForm`, below its error. */
 const FormFooter = ({ form, ...buttonProps }) => (
   <>
     {form.errorMessage && <InlineMessage message={form.errorMessage} />}

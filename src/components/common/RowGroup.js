@@ -1,7 +1,9 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
-import { Card, Divider, SectionHeader } from '../common';
+import Card from './Card';
+import Divider from './Divider';
+import SectionHeader from './SectionHeader';
 
 /** A titled card with a divider between its rows. */
 const RowGroup = ({ title, children }) => (

@@ -18,6 +18,8 @@ const runPsql = (databaseUrl, ...args) =>
 
 const runStatement = sql => runPsql(MAINTENANCE_URL, '--command', sql);
 
+const runSql = (name, sql) => runPsql(getDatabaseUrl(name), '--command', sql);
+
 const hasDatabase = name =>
   runStatement(`SELECT 1 FROM pg_database WHERE datname = '${name}'`) !== '';
 
@@ -45,6 +47,6 @@ module.exports = {
   getDatabaseUrl,
   hasDatabase,
   restoreDatabase,
-  runPsql,
+  runSql,
   runStatement,
 };

@@ -33,6 +33,7 @@ const buildBundle = platform => {
       `--platform=${platform}`,
       // As in Gradle and Xcode builds, which leave minification to Hermes.
       ...['--dev=false', '--minify=false'],
+      `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],

@@ -9,9 +9,8 @@ import { createProcessOptions } from '../../dev/installation';
 import {
   createDatabase,
   dropDatabase,
-  getDatabaseUrl,
   restoreDatabase,
-  runPsql,
+  runSql,
 } from '../../dev/postgres';
 import { PYTHON_PATH } from '../../scripts/paths';
 import { createRandomId, ensureSnapshot } from './snapshots';
@@ -67,7 +66,7 @@ export class TestServer {
 
   /** Arranges what the API cannot, such as a date in the past. Returns psql's output. */
   runSql(sql) {
-    return runPsql(getDatabaseUrl(this.#databaseName), '--command', sql);
+    return runSql(this.#databaseName, sql);
   }
 
   /** Resolves with the latest mail to `recipient` and the first link in it. */
@@ -94,6 +93,8 @@ export class TestServer {
       createDatabase(templateName);
       this.#templateNames.add(templateName);
       restoreDatabase(templateName, snapshot.dumpPath);
+      // Otherwise every test would index all sample images for photo search.
+      runSql(templateName, 'DELETE FROM image_index_jobs');
       fs.cpSync(snapshot.mediaDirectory, this.#mediaDirectory, {
         recursive: true,
       });

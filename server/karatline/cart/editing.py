@@ -52,6 +52,11 @@ class LineState(NamedTuple):
     remark: str = ""
     version: Version | None = None
 
+    @property
+    def is_ordered(self) -> bool:
+        """Only a placement writes a line without an edit."""
+        return self.version is not None and self.version.edit_id is None
+
 
 class CartDraft:
     """The edited lines of one cart, changed in memory and then written in one statement."""
@@ -73,6 +78,9 @@ class CartDraft:
             return None if edit.is_removed else RejectionCode.DESIGN_NOT_FOUND
         key = LineKey(edit.design_id, edit.size or NO_SIZE)
         stored = self._lines.get(key, LineState())
+        if edit.is_existing_line and stored.is_ordered:
+            # Whatever the edit's time, bringing the line back would invite a second order.
+            return None if edit.is_removed else RejectionCode.SUPERSEDED
         version = resolve_version(edit, edited_at, stored.version)
         if version is None:
             return RejectionCode.SUPERSEDED

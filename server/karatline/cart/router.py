@@ -10,7 +10,7 @@ router = APIRouter(tags=["cart"])
 
 @router.get("/cart")
 async def get_cart(session: SessionDep, buyer: CurrentBuyer) -> Cart:
-    return await service.get_cart(session, buyer.id, BuyerDetails.model_validate(buyer))
+    return await service.get_cart(session, buyer.id, BuyerDetails.model_validate(buyer._asdict()))
 
 
 @router.patch("/cart")

@@ -17,6 +17,10 @@ class CartEdit(Edit):
     size: Annotated[Text, Field(min_length=1, max_length=100)] | None = None
     qty: Annotated[int, Field(ge=1, le=MAX_QTY, strict=True)] | None = None
     remark: Remark | None = Field(default=None, description="Omit it to keep the line's remark")
+    is_existing_line: bool = Field(
+        default=False,
+        description="The phone saw the line in the cart, so the edit is void if it has been ordered",
+    )
 
     @model_validator(mode="after")
     def check_qty(self) -> Self:

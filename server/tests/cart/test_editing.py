@@ -264,6 +264,32 @@ async def test_offline_phone_cannot_restore_an_ordered_line(
     assert get_rejection_codes(cart) == ["superseded"]
 
 
+async def test_stale_phone_cannot_restore_an_ordered_line_with_a_newer_edit(
+    buyer: SignedInUser, design_id: str
+) -> None:
+    await place_order(buyer, design_id)
+
+    cart = await edit_cart(
+        buyer,
+        build_edit(design_id, isRemoved=True, isExistingLine=True),
+        build_edit(design_id, qty=3, isExistingLine=True),
+    )
+
+    assert cart["lines"] == []
+    assert get_rejection_codes(cart) == ["superseded"]
+
+
+async def test_ordered_design_can_be_added_and_edited_again(
+    buyer: SignedInUser, design_id: str
+) -> None:
+    await place_order(buyer, design_id)
+    await edit_cart(buyer, build_edit(design_id, qty=1))
+
+    cart = await edit_cart(buyer, build_edit(design_id, qty=3, isExistingLine=True))
+
+    assert get_quantities(cart) == [3]
+
+
 @pytest.mark.parametrize("line_count", [1, 50])
 async def test_query_counts_do_not_grow_with_the_lines(
     buyer: SignedInUser, database: Database, record_queries: RecordQueries, line_count: int

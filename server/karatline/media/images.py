@@ -10,6 +10,8 @@ from karatline.media.errors import ImageInvalidError, ImageResolutionError
 
 MAX_PIXEL_COUNT = 60_000_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+# A JPEG is decoded at a fraction of its size, if that is still this multiple of the output.
+REDUCING_GAP = 1.5
 # The app's image backdrop, so that a cut-out blends into its tile.
 BACKGROUND_COLOR = (0xF7, 0xF3, 0xEC)
 
@@ -27,7 +29,8 @@ def decode_image(data: bytes, max_dimension: int) -> Image.Image:
                 raise ImageResolutionError(MAX_PIXEL_COUNT)
             color_profile = source.info.get("icc_profile")
             image = _normalize_mode(source)
-            image.thumbnail((max_dimension, max_dimension), Image.Resampling.LANCZOS)
+            size = (max_dimension, max_dimension)
+            image.thumbnail(size, Image.Resampling.LANCZOS, REDUCING_GAP)
             image = ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise ImageResolutionError(MAX_PIXEL_COUNT) from error

@@ -14,6 +14,7 @@ import {
   getRequestBodies,
   openAdminScreen,
 } from '../../support/catalogueAdmin';
+import { dropRequests, holdResponses } from '../../support/faults';
 
 const openNewDesign = async serverData => {
   const app = await openAdminScreen('Designs', serverData);
@@ -162,14 +163,14 @@ describe('fields', () => {
 
     await press('Save design');
 
-    expect(screen.getByText('Another design has this number')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Another design has this number'),
+    ).toBeOnTheScreen();
   });
 
   test('a failed save keeps the form', async () => {
     const { server } = await openDesign();
-    server.on('PATCH /designs/*', () => {
-      throw new ConnectionError();
-    });
+    dropRequests(server, 'PATCH /designs/*');
     await fillFields({ Name: 'Slim Band' });
 
     await press('Save design');
@@ -189,21 +190,6 @@ describe('fields', () => {
 });
 
 describe('photos', () => {
-  const holdUploads = server => {
-    let release;
-    const isReleased = new Promise(resolve => {
-      release = resolve;
-    });
-    server.on('POST /media', async (request, next) => {
-      await isReleased;
-      return next();
-    });
-    return () => {
-      release();
-      return advanceTime();
-    };
-  };
-
   test('picked photos follow the stored ones, in order', async () => {
     const { server, platform } = await openDesign({
       imageUrls: [getImageUrl(9)],
@@ -246,12 +232,13 @@ describe('photos', () => {
 
   test('the design is not saved until its uploads finish', async () => {
     const { server, platform } = await openDesign();
-    const releaseUploads = holdUploads(server);
+    const releaseUploads = holdResponses(server, 'POST /media');
     await choosePhotos(platform, 'front.jpg');
     expect(await saveChanges(server)).toEqual([]);
     expect(screen.getByText('Check the photos.')).toBeOnTheScreen();
 
-    await releaseUploads();
+    releaseUploads();
+    await advanceTime();
 
     expect(screen.queryByText('Check the photos.')).toBeNull();
     expect(await saveChanges(server)).toEqual([
@@ -261,12 +248,13 @@ describe('photos', () => {
 
   test('a photo removed during its upload stays removed', async () => {
     const { server, platform } = await openDesign();
-    const releaseUploads = holdUploads(server);
+    const releaseUploads = holdResponses(server, 'POST /media');
     await choosePhotos(platform, 'front.jpg', 'side.jpg');
     await press(/^Photo 1, uploading/);
     await press('Remove photo');
 
-    await releaseUploads();
+    releaseUploads();
+    await advanceTime();
 
     expect(await saveChanges(server)).toEqual([
       { imageUrls: [getImageUrl(2)] },

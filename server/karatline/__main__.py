@@ -8,14 +8,12 @@ from karatline.account_data.commands import commands as account_data_commands
 from karatline.accounts.commands import commands as accounts_commands
 from karatline.application import build_api
 from karatline.catalogue_import.commands import commands as catalogue_import_commands
-from karatline.media.commands import commands as media_commands
 from karatline.photo_search.commands import commands as photo_search_commands
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(accounts_commands)
 cli.add_typer(account_data_commands)
 cli.add_typer(catalogue_import_commands)
-cli.add_typer(media_commands)
 cli.add_typer(photo_search_commands)
 
 

@@ -9,9 +9,9 @@ from pillow_heif import register_heif_opener
 from karatline.media.errors import ImageInvalidError, ImageResolutionError
 
 MAX_PIXEL_COUNT = 60_000_000
+# Resampling needs memory for each row and column, however few pixels they hold.
+MAX_SIDE_LENGTH = 60_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
-# A JPEG is decoded at a fraction of its size, if that is still this multiple of the output.
-REDUCING_GAP = 1.5
 # The app's image backdrop, so that a cut-out blends into its tile.
 BACKGROUND_COLOR = (0xF7, 0xF3, 0xEC)
 
@@ -25,15 +25,17 @@ def decode_image(data: bytes, max_dimension: int) -> Image.Image:
     """
     try:
         with Image.open(io.BytesIO(data), formats=SUPPORTED_FORMATS) as source:
-            if source.width * source.height > MAX_PIXEL_COUNT:
-                raise ImageResolutionError(MAX_PIXEL_COUNT)
+            pixel_count = source.width * source.height
+            if pixel_count > MAX_PIXEL_COUNT or max(source.size) > MAX_SIDE_LENGTH:
+                raise ImageResolutionError(MAX_PIXEL_COUNT, MAX_SIDE_LENGTH)
             color_profile = source.info.get("icc_profile")
-            image = _normalize_mode(source)
-            size = (max_dimension, max_dimension)
-            image.thumbnail(size, Image.Resampling.LANCZOS, REDUCING_GAP)
-            image = ImageOps.exif_transpose(image)
+            size = fit_size(source.size, max_dimension)
+            # A JPEG is then decoded at the smallest fraction of its size that still covers `size`.
+            source.draft(None, size)
+            image = _normalize_mode(source).resize(size, Image.Resampling.LANCZOS)
+            ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
-        raise ImageResolutionError(MAX_PIXEL_COUNT) from error
+        raise ImageResolutionError(MAX_PIXEL_COUNT, MAX_SIDE_LENGTH) from error
     # Pillow and libheif report damaged data with any of these types.
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
         raise ImageInvalidError from error
@@ -41,6 +43,13 @@ def decode_image(data: bytes, max_dimension: int) -> Image.Image:
     image = _convert_to_srgb(_flatten_transparency(image), color_profile)
     image.info.clear()
     return image
+
+
+def fit_size(size: tuple[int, int], max_dimension: int) -> tuple[int, int]:
+    """Shrink `size` in proportion to at most `max_dimension` and at least one pixel a side."""
+    scale = min(1, max_dimension / max(size))
+    width, height = (max(1, round(side * scale)) for side in size)
+    return width, height
 
 
 def encode_jpeg(image: Image.Image, quality: int) -> bytes:

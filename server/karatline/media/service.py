@@ -12,7 +12,7 @@ from PIL import Image
 
 from karatline.body_limit import MAX_FILE_BYTES, MEGABYTE
 from karatline.errors import ApiError, InvalidFieldsError, PayloadTooLargeError
-from karatline.media.images import decode_image, encode_jpeg
+from karatline.media.images import decode_image, encode_jpeg, fit_size
 from karatline.media.storage import IMAGE_URL_PREFIX, get_image_path, get_thumbnail_path, write_file
 
 IMAGE_DIMENSION = 2400
@@ -20,7 +20,7 @@ IMAGE_QUALITY = 88
 THUMBNAIL_DIMENSION = 480
 THUMBNAIL_QUALITY = 82
 
-# A 60-megapixel image decodes to 240 MB, so the number of concurrent conversions bounds memory.
+# A 60-megapixel PNG or WebP takes over 500 MB to convert, so the worker count bounds memory.
 conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image-conversion")
 
 
@@ -59,9 +59,8 @@ async def store_image(media_directory: Path, data: bytes) -> str:
 def convert_image(data: bytes) -> tuple[bytes, bytes]:
     """Return the JPEG bytes of the image and of its thumbnail."""
     image = decode_image(data, IMAGE_DIMENSION)
-    image_data = encode_jpeg(image, IMAGE_QUALITY)
-    image.thumbnail((THUMBNAIL_DIMENSION, THUMBNAIL_DIMENSION), Image.Resampling.LANCZOS)
-    return image_data, encode_jpeg(image, THUMBNAIL_QUALITY)
+    thumbnail = image.resize(fit_size(image.size, THUMBNAIL_DIMENSION), Image.Resampling.LANCZOS)
+    return encode_jpeg(image, IMAGE_QUALITY), encode_jpeg(thumbnail, THUMBNAIL_QUALITY)
 
 
 async def require_stored_images(

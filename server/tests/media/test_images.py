@@ -63,10 +63,12 @@ def test_color_profile_is_removed(profile: bytes) -> None:
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-@pytest.mark.parametrize("side", [7800, 10_000, 100_000])
-def test_decompression_bomb_is_refused_from_its_header(side: int) -> None:
+@pytest.mark.parametrize(
+    "size", [(7800, 7800), (10_000, 10_000), (100_000, 100_000), (1, 59_000_000)]
+)
+def test_decompression_bomb_is_refused_from_its_header(size: tuple[int, int]) -> None:
     with pytest.raises(ImageResolutionError, match="60 megapixels"):
-        decode_image(build_png_header(side, side), 100)
+        decode_image(build_png_header(*size), 100)
 
 
 @pytest.mark.parametrize(

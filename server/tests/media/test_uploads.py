@@ -43,6 +43,12 @@ async def test_large_photo_gets_a_zoom_image_and_a_thumbnail(admin: SignedInUser
     assert (await download_image(admin.client, thumbnail_url)).size == (480, 240)
 
 
+async def test_image_one_pixel_high_keeps_that_pixel(admin: SignedInUser) -> None:
+    response = await upload_files(admin.client, encode_image(PHOTO.resize((60_000, 1)), "PNG"))
+
+    assert (await download_image(admin.client, response.json()["urls"][0])).size == (2400, 1)
+
+
 async def test_image_is_cacheable_and_needs_no_token(
     admin: SignedInUser, client: AsyncClient
 ) -> None:

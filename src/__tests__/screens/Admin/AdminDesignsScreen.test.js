@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDesign, press } from '../../support';
+import { advanceTime, createDesign, press } from '../../support';
 import { fillFields, openAdminScreen } from '../../support/catalogueAdmin';
 
 test('the search text and the status filter are sent together', async () => {
@@ -20,6 +20,7 @@ test('a search without results offers all designs again', async () => {
     params.q ? { items: [], nextCursor: null } : next(),
   );
   await fillFields({ 'Search by number or name': 'zzz' });
+  await advanceTime();
   expect(screen.getByText('No designs match')).toBeOnTheScreen();
 
   await press('Show all designs');

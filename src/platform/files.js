@@ -9,11 +9,13 @@ const FIRST_SCOPED_STORAGE_API_LEVEL = 29;
 // On Android, only files in the cache directory can be shared.
 const getGeneratedDirectory = () => `${BlobUtil.fs.dirs.CacheDir}/generated`;
 
+const toSafeName = text => text.replace(/[^\w.-]+/g, '-');
+
 /** Returns an unused path that ends in `fileName` and needs no escaping in a file URL. */
 export const createGeneratedPath = async fileName => {
   const directory = `${getGeneratedDirectory()}/${uuid.v4()}`;
   await BlobUtil.fs.mkdir(directory);
-  return `${directory}/${fileName.replace(/[^\w.-]+/g, '-')}`;
+  return `${directory}/${toSafeName(fileName)}`;
 };
 
 const writeTextFile = async ({ fileName, text }) => {
@@ -28,7 +30,7 @@ const deleteGeneratedFiles = async () => {
   }
 };
 
-const fetchDataUri = async url => {
+const downloadDataUri = async url => {
   const response = await BlobUtil.config({
     timeout: DOWNLOAD_TIMEOUT_MS,
   }).fetch('GET', url);
@@ -38,6 +40,17 @@ const fetchDataUri = async url => {
   }
   const mimeType = headers['Content-Type'] ?? headers['content-type'];
   return `data:${mimeType};base64,${await response.base64()}`;
+};
+
+/** Media URLs are immutable, so each result is kept for sharing a quotation offline. */
+const fetchDataUri = async url => {
+  const path = `${getGeneratedDirectory()}/${toSafeName(url)}.txt`;
+  if (await BlobUtil.fs.exists(path)) {
+    return BlobUtil.fs.readFile(path, 'utf8');
+  }
+  const dataUri = await downloadDataUri(url);
+  await BlobUtil.fs.writeFile(path, dataUri, 'utf8');
+  return dataUri;
 };
 
 const shareFile = ({ path, mimeType, title }) =>

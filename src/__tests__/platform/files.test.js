@@ -16,6 +16,7 @@ jest.mock('react-native-blob-util', () => ({
     exists: jest.fn(),
     mkdir: jest.fn(),
     mv: jest.fn(),
+    readFile: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
   },
@@ -66,7 +67,7 @@ describe('files', () => {
   ])(
     'deletes the generated directory if it exists: %s',
     async (exists, calls) => {
-      BlobUtil.fs.exists.mockResolvedValue(exists);
+      BlobUtil.fs.exists.mockResolvedValueOnce(exists);
 
       await files.deleteGeneratedFiles();
 
@@ -74,10 +75,25 @@ describe('files', () => {
     },
   );
 
-  test('downloads an image as a data URI', async () => {
+  test('downloads an image as a data URI and keeps it', async () => {
     stubDownload(200);
 
-    expect(await files.fetchDataUri('/a')).toBe('data:image/webp;base64,AAAA');
+    const dataUri = await files.fetchDataUri('/a');
+
+    expect(dataUri).toBe('data:image/webp;base64,AAAA');
+    expect(BlobUtil.fs.writeFile).toHaveBeenCalledWith(
+      '/cache/generated/-a.txt',
+      dataUri,
+      'utf8',
+    );
+  });
+
+  test('reads a kept data URI without a download', async () => {
+    BlobUtil.fs.exists.mockResolvedValueOnce(true);
+    BlobUtil.fs.readFile.mockResolvedValueOnce('data:kept');
+
+    expect(await files.fetchDataUri('/a')).toBe('data:kept');
+    expect(BlobUtil.config).not.toHaveBeenCalled();
   });
 
   test('rejects a download that returns an error page', async () => {

@@ -5,16 +5,18 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useSelector } from 'react-redux';
 import { selectCartLineCount } from '../features/cart/cartSelectors';
-import { getTabScreen } from './routes';
-import { Stack, STACK_OPTIONS } from './stack';
+import ProfileScreen from '../screens/Account/ProfileScreen';
+import CartScreen from '../screens/Cart/CartScreen';
+import CollectionScreen from '../screens/Catalogue/CollectionScreen';
+import HomeScreen from '../screens/Catalogue/HomeScreen';
+import OrdersScreen from '../screens/Orders/OrdersScreen';
+import WishlistScreen from '../screens/Wishlist/WishlistScreen';
+import ScreenStack from './ScreenStack';
 import { TAB_NAVIGATOR_PROPS, Tabs } from './tabs';
 
-const HomeStack = () => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    <Stack.Screen name="Home" component={getTabScreen('Home')} />
-    <Stack.Screen name="Collection" component={getTabScreen('Collection')} />
-  </Stack.Navigator>
-);
+const HOME_SCREENS = { Home: HomeScreen, Collection: CollectionScreen };
+
+const HomeStack = () => <ScreenStack screens={HOME_SCREENS} />;
 
 const BuyerTabs = () => {
   const lineCount = useSelector(selectCartLineCount);
@@ -27,22 +29,22 @@ const BuyerTabs = () => {
       />
       <Tabs.Screen
         name="Wishlist"
-        component={getTabScreen('Wishlist')}
+        component={WishlistScreen}
         options={{ title: 'Wishlist', icon: Heart }}
       />
       <Tabs.Screen
         name="Cart"
-        component={getTabScreen('Cart')}
+        component={CartScreen}
         options={{ title: 'Cart', icon: ShoppingBag, tabBarBadge: lineCount }}
       />
       <Tabs.Screen
         name="Orders"
-        component={getTabScreen('Orders')}
+        component={OrdersScreen}
         options={{ title: 'Orders', icon: Package }}
       />
       <Tabs.Screen
         name="Profile"
-        component={getTabScreen('Profile')}
+        component={ProfileScreen}
         options={{ title: 'Profile', icon: UserRound }}
       />
     </Tabs.Navigator>

@@ -1,42 +1,42 @@
 import { useSelector } from 'react-redux';
-import CartSheetProvider from '../components/cart/CartSheetProvider';
+import NotificationEffects from '../features/notifications/NotificationEffects';
 import { selectUser } from '../features/session/sessionSlice';
-import AdminTabs from './AdminTabs';
-import BuyerTabs from './BuyerTabs';
-import { AccountEffects, BuyerEffects } from './effects';
-import { EFFECTS, getScreens } from './routes';
-import { renderScreens, Stack, STACK_OPTIONS } from './stack';
+import { useCachedQuery } from '../hooks/useCachedQuery';
+import FirstPasswordScreen from '../screens/Auth/FirstPasswordScreen';
+import ForgotPasswordScreen from '../screens/Auth/ForgotPasswordScreen';
+import SignInScreen from '../screens/Auth/SignInScreen';
+import { api } from '../store/api';
+import AdminNavigator from './AdminNavigator';
+import BuyerNavigator from './BuyerNavigator';
+import ScreenStack from './ScreenStack';
 
-const EmptyScreen = () => null;
+const SIGNED_OUT_SCREENS = {
+  SignIn: SignInScreen,
+  ForgotPassword: ForgotPasswordScreen,
+};
+const FIRST_PASSWORD_SCREENS = { FirstPassword: FirstPasswordScreen };
 
-const renderStack = screens => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    {renderScreens(Object.keys(screens).length ? screens : { EmptyScreen })}
-  </Stack.Navigator>
-);
+/** Keeps the user and the supplier's currency current. */
+const AccountEffects = () => {
+  api.endpoints.getMe.useQuery();
+  useCachedQuery(api.endpoints.getSupplier);
+  return null;
+};
 
 const RootNavigator = () => {
   const user = useSelector(selectUser);
   if (!user) {
-    return renderStack(getScreens('signedOut'));
+    return <ScreenStack screens={SIGNED_OUT_SCREENS} />;
   }
   if (user.mustChangePassword) {
-    return renderStack(getScreens('passwordChange'));
+    return <ScreenStack screens={FIRST_PASSWORD_SCREENS} />;
   }
-  const isAdmin = user.role === 'admin';
   return (
-    <CartSheetProvider>
-      {renderStack(
-        isAdmin
-          ? { Tabs: AdminTabs, ...getScreens('admin') }
-          : { Tabs: BuyerTabs, ...getScreens('buyer') },
-      )}
+    <>
+      {user.role === 'admin' ? <AdminNavigator /> : <BuyerNavigator />}
       <AccountEffects />
-      {!isAdmin && <BuyerEffects />}
-      {EFFECTS.map((Effect, index) => (
-        <Effect key={index} />
-      ))}
-    </CartSheetProvider>
+      <NotificationEffects />
+    </>
   );
 };
 

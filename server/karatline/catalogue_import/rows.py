@@ -1,7 +1,8 @@
 """Find a sheet's header and parse the rows below it."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
+from functools import lru_cache, partial
 from itertools import islice
 
 from karatline.catalogue_import.cells import NumberFormat, parse_cell
@@ -12,6 +13,7 @@ from karatline.catalogue_import.files import HEADER_SEARCH_ROW_COUNT, Cell, Shee
 from karatline.catalogue_import.schemas import MAX_REPORTED_ERROR_COUNT, RowError
 
 MAX_ROW_COUNT = 50_000
+CELL_CACHE_SIZE = 10_000
 
 NumberedRows = Iterator[tuple[int, Sequence[Cell]]]
 
@@ -58,10 +60,12 @@ def parse_file(content: bytes) -> DesignTable:
     header = find_header(numbered_rows)
     rows, cells_by_row = collect_rows(numbered_rows, header, sheet)
     number_format = detect_number_format(cells_by_row, sheet)
+    # Most cells repeat one above them: a purity, a category, a list of sizes.
+    parse_value = lru_cache(CELL_CACHE_SIZE)(partial(parse_cell, number_format=number_format))
     error_count = 0
     for index, row in enumerate(rows):
         if not row.errors:
-            parse_row(row, cells_by_row[index], number_format)
+            parse_row(row, cells_by_row[index], parse_value)
         error_count += len(row.errors)
         if error_count > MAX_REPORTED_ERROR_COUNT:
             rows = rows[: index + 1]
@@ -122,24 +126,24 @@ def collect_rows(
 
 
 def detect_number_format(cells_by_row: list[dict[Column, Cell]], sheet: Sheet) -> NumberFormat:
-    def iterate_texts(*columns: Column) -> Iterator[str]:
-        for cells in cells_by_row:
-            for column in columns:
-                if isinstance(cell := cells.get(column), str):
-                    yield " ".join(cell.split())
+    def list_distinct_texts(*columns: Column) -> list[str]:
+        distinct_cells = {cells.get(column) for cells in cells_by_row for column in columns}
+        return [" ".join(cell.split()) for cell in distinct_cells if isinstance(cell, str)]
 
     decimal_mark = detect_decimal_mark(
-        iterate_texts(Column.GROSS_WEIGHT, Column.NET_WEIGHT),
-        iterate_texts(Column.MAKING_CHARGE),
+        list_distinct_texts(Column.GROSS_WEIGHT, Column.NET_WEIGHT),
+        list_distinct_texts(Column.MAKING_CHARGE),
         sheet.delimiter,
     )
     return NumberFormat(decimal_mark, sheet.has_zero_padded_numbers)
 
 
-def parse_row(row: DesignRow, cells: dict[Column, Cell], number_format: NumberFormat) -> None:
+def parse_row(
+    row: DesignRow, cells: dict[Column, Cell], parse_value: Callable[[Column, Cell], object]
+) -> None:
     for column, cell in cells.items():
         try:
-            value = parse_cell(column, cell, number_format)
+            value = parse_value(column, cell)
         except CellError as error:
             row.add_error(column, str(error))
         else:

@@ -6,7 +6,8 @@ import {
 } from '../account/formSchemas';
 
 export const buyerSchema = contactSchema.shape({
-  email: emailRule.required("Enter the buyer's e-mail address"),
+  // notRequired() drops the message that addresses the account's owner.
+  email: emailRule.notRequired().required("Enter the buyer's e-mail address"),
 });
 
 export const temporaryPasswordSchema = object({

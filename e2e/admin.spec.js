@@ -33,7 +33,7 @@ test.describe('on an empty installation', () => {
       validRow,
       'R-2,Band,Bridal,Ring,24K,4,4,500',
     ]);
-    await expect(page.getByText('Row 3 · purity')).toBeVisible();
+    await expect(page.getByText('Row 3 · Purity')).toBeVisible();
     await pickCsvFile(page, [`\ufeff${IMPORT_HEADER}`, validRow]);
     await expect(page.getByText('No problems found')).toBeVisible();
     expect((await adminApi.get('/designs')).items).toEqual([]);
@@ -66,7 +66,9 @@ test.describe('on an empty installation', () => {
   });
 });
 
-test('the shared template passes its own check', async ({ adminPage: page }) => {
+test('the shared template passes its own check', async ({
+  adminPage: page,
+}) => {
   await getButton(page, 'Import designs').click();
   await getButton(page, 'Share the template').click();
   const { text } = await readShareSheet(page);

@@ -71,7 +71,9 @@ test('hub without data', async ({ page }) => {
 test('hub', async ({ adminPage: page, adminApi, openApi }) => {
   await captureText(page, 'You are up to date', 'hub-up-to-date');
   const otherBuyerApi = await openApi(OTHER_BUYER);
-  const order = await otherBuyerApi.placeOrder([{ designNo: 'E-301', qty: 24 }]);
+  const order = await otherBuyerApi.placeOrder([
+    { designNo: 'E-301', qty: 24 },
+  ]);
   await adminApi.patch(`/orders/${order.id}/status`, { status: 'Confirmed' });
   const buyerApi = await openApi(BUYER);
   await buyerApi.placeOrder([{ designNo: 'P-402', qty: 11 }]);
@@ -83,7 +85,7 @@ test('hub', async ({ adminPage: page, adminApi, openApi }) => {
     orderCounts: overview.orderCounts.map(item => ({ ...item, count: 1000 })),
     waitingOrders: [{ ...overview.waitingOrders[1], ...LONG_NAME_BUYER }],
     designCount: overview.countLimit,
-    ratesUpdatedAt: '2026-12-24T09:05:00Z',
+    ratesUpdatedAt: '2025-12-24T09:05:00Z',
     unpricedPurities: ['14K', '925'],
   });
   await page.reload();
@@ -172,7 +174,11 @@ test('import', async ({ adminPage: page }) => {
     'R-101,Classic Court Band,Everyday Gold,Ring,22K,4,4,550,Raju',
     'R-201,Plain Band,Diwali Edit|Office Wear,Ring,22K,4,4,500,Raju',
   ];
-  await pickCsvFile(page, lines, 'Price list for the wedding season, final.csv');
+  await pickCsvFile(
+    page,
+    lines,
+    'Price list for the wedding season, final.csv',
+  );
   await captureText(page, 'No problems', 'import-ready', {
     hasLargeText: true,
   });

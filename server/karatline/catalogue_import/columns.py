@@ -20,6 +20,11 @@ class Column(StrEnum):
     IS_NEW_ARRIVAL = "isNewArrival"
     ACTIVE = "active"
 
+    @property
+    def label(self) -> str:
+        """The header in words, for messages: "net weight"."""
+        return self.name.lower().replace("_", " ")
+
 
 HEADER_ALIASES = {
     Column.DESIGN_NO: ("design number", "design code"),

@@ -28,7 +28,8 @@ WORKBOOK_TIMEOUT_SECONDS = 30
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
-ZERO_PADDING_FORMAT = re.compile(rb'formatCode="[^".,:#]*00')
+# 00000, also after literal text: "R-"000.
+ZERO_PADDING_FORMAT = re.compile(rb'formatCode="(?:&quot;[^&"]*&quot;|\\.)*00[^".]*"')
 
 UNREADABLE_MESSAGE = (
     "This file cannot be read. Save it as CSV UTF-8 or as an Excel workbook (.xlsx) "
@@ -110,11 +111,7 @@ def iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def read_workbook(content: bytes) -> Sheet:
     styles = read_workbook_styles(content)
-    sheets = {
-        name: rows
-        for name, rows in run_workbook_worker(content).items()
-        if any(count_known_columns(row) > 1 for row in rows[:HEADER_SEARCH_ROW_COUNT])
-    }
+    sheets = select_design_sheets(run_workbook_worker(content))
     if len(sheets) > 1:
         raise FileError(
             f"Designs are on more than one sheet ({', '.join(sheets)}). "
@@ -124,6 +121,16 @@ def read_workbook(content: bytes) -> Sheet:
         rows=next(iter(sheets.values()), []),
         has_zero_padded_numbers=bool(ZERO_PADDING_FORMAT.search(styles)),
     )
+
+
+def select_design_sheets(sheets: dict[str, list[list[Cell]]]) -> dict[str, list[list[Cell]]]:
+    """A sheet with one known header counts only if no sheet has more: notes can name a column."""
+    header_counts = {
+        name: max(map(count_known_columns, rows[:HEADER_SEARCH_ROW_COUNT]), default=0)
+        for name, rows in sheets.items()
+    }
+    min_header_count = 2 if max(header_counts.values(), default=0) > 1 else 1
+    return {name: rows for name, rows in sheets.items() if header_counts[name] >= min_header_count}
 
 
 def read_workbook_styles(content: bytes) -> bytes:

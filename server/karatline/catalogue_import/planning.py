@@ -146,7 +146,8 @@ class Planner:
             else:
                 self.add_error(row, column, describe_validation_error(error))
         if missing_columns:
-            message = f"{row.design_no} is a new design, so it needs: {', '.join(missing_columns)}."
+            labels = ", ".join(column.label for column in missing_columns)
+            message = f"{row.design_no} is a new design, so it needs: {labels}."
             self.add_error(row, missing_columns[0], message)
 
     def add_error(self, row: DesignRow, column: Column, message: str) -> None:

@@ -85,10 +85,10 @@ def find_header(numbered_rows: NumberedRows) -> Header:
             continue
         for column in Column:
             if columns.count(column) > 1:
-                raise FileError(f"The heading row has two columns for {column}. Remove one.")
+                raise FileError(f"The heading row has two columns for {column.label}. Remove one.")
         return Header(cells, {column: index for index, column in enumerate(columns) if column})
     raise FileError(
-        "No heading row was found. It needs a designNo column, as in the import template."
+        "No heading row was found. It needs a “Design no” column, as in the import template."
     )
 
 

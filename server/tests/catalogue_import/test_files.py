@@ -151,6 +151,19 @@ def test_a_design_number_padded_by_its_cell_format_is_an_error() -> None:
     assert "leading zeros" in row.errors[0].message
 
 
+def test_a_currency_format_is_not_taken_for_zero_padding() -> None:
+    workbook = build_workbook([["designNo", "makingCharge"], [123, 500]])
+    workbook.worksheets[0]["B2"].number_format = "[$₹-4009] #,##0.00"
+
+    assert parse_file(save_workbook(workbook)).list_design_nos() == ["123"]
+
+
+def test_a_workbook_may_hold_only_design_numbers() -> None:
+    workbook = build_workbook([["designNo"], ["R-1"]])
+
+    assert parse_file(save_workbook(workbook)).list_design_nos() == ["R-1"]
+
+
 def test_dates_and_formula_errors_are_cell_errors() -> None:
     workbook = build_workbook(
         [["designNo", "name", "sizes"], ["R-1", "#REF!", datetime.date(2026, 12, 14)]]

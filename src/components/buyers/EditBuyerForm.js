@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
@@ -8,6 +7,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { buyerSchema } from '../../features/buyers/buyerForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateBuyerMutation } from '../../store/api';
+import { pickChanges } from '../../utils/pickChanges';
 import { FormFooter, SectionHeader, useToast } from '../common';
 import Screen from '../layout/Screen';
 import BuyerActions from './BuyerActions';
@@ -26,10 +26,7 @@ const EditBuyerForm = ({ buyer }) => {
     defaultValues,
     onSubmit: async values => {
       // The buyer may be editing the other fields on their own phone.
-      const body = pickBy(
-        values,
-        (value, name) => value !== defaultValues[name],
-      );
+      const body = pickChanges(values, defaultValues);
       await updateBuyer({ buyerId: buyer.id, body }).unwrap();
       releaseGuard();
       navigation.goBack();

@@ -16,18 +16,18 @@ import {
 } from '../common';
 
 const COLUMN_EXAMPLES = [
-  ['designNo', 'R-101'],
-  ['name', 'Classic Court Band'],
-  ['collections', 'Bridal | Temple Gold'],
-  ['category', 'Ring'],
-  ['purity', '22K, 18K, 14K or 925'],
-  ['grossWeight', '4.250'],
-  ['netWeight', '4.000'],
-  ['stoneDetails', 'Ruby 1 pc 1.25 ct'],
-  ['makingCharge', '500'],
-  ['makingType', 'Per gram or per piece'],
-  ['sizes', '12 | 14 | 16'],
-  ['isNewArrival', 'Yes or no'],
+  ['Design no', 'R-101'],
+  ['Name', 'Classic Court Band'],
+  ['Collections', 'Bridal | Temple Gold'],
+  ['Category', 'Ring'],
+  ['Purity', '22K, 18K, 14K or 925'],
+  ['Gross weight', '4.250'],
+  ['Net weight', '4.000'],
+  ['Stone details', 'Ruby 1 pc 1.25 ct'],
+  ['Making charge', '500'],
+  ['Making type', 'Per gram or per piece'],
+  ['Sizes', '12 | 14 | 16'],
+  ['Is new arrival', 'Yes or no'],
 ];
 
 /** Explains the import before a file is chosen. */

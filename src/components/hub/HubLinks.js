@@ -65,7 +65,7 @@ const HubLinks = ({ overview }) => {
         <ListRow
           icon={FileSpreadsheet}
           title="Import designs"
-          subtitle="Add or update many from a spreadsheet"
+          subtitle="From an Excel or CSV file"
           onPress={() => navigation.navigate('AdminImport')}
         />
       </Card>

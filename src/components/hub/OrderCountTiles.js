@@ -30,7 +30,7 @@ const OrderCountTiles = ({ orderCounts }) => {
           >
             <Text
               variant="amount"
-              color={isUrgent ? colors.goldOnBar : colors.textOnBar}
+              color={isUrgent ? colors.highlight : colors.textOnBar}
               numberOfLines={1}
               adjustsFontSizeToFit
             >

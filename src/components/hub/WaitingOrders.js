@@ -25,7 +25,7 @@ const WaitingOrders = ({ orders }) => {
           <ListRow
             left={<IconBadge icon={CircleCheck} tone="success" />}
             title="You are up to date"
-            subtitle="A new order appears here as soon as it is placed."
+            subtitle="New orders appear here at once."
           />
         </Card>
       )}

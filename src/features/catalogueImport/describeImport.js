@@ -1,3 +1,5 @@
+import lowerCase from 'lodash/lowerCase';
+import upperFirst from 'lodash/upperFirst';
 import { getErrorMessage } from '../../utils/errors';
 import { formatCount } from '../../utils/format';
 
@@ -13,7 +15,7 @@ export const getImportErrorMessage = error =>
   error.fields?.file ?? getErrorMessage(error, MESSAGES_BY_CODE);
 
 export const describeErrorLocation = ({ row, column }) =>
-  column ? `Row ${row} · ${column}` : `Row ${row}`;
+  column ? `Row ${row} · ${upperFirst(lowerCase(column))}` : `Row ${row}`;
 
 export const describeErrorCount = ({ errors, hasMoreErrors }) =>
   hasMoreErrors

@@ -1,5 +1,5 @@
-import { isToday } from 'date-fns/isToday';
-import { formatDate, formatTime } from '../../utils/format';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatCount, formatTime } from '../../utils/format';
 
 /** The server stops counting at `countLimit`. */
 export const formatBoundedCount = (count, countLimit) =>
@@ -12,28 +12,29 @@ export const describeRatesAge = updatedAt => {
   if (updatedAt === null) {
     return 'Not set';
   }
-  return isToday(new Date(updatedAt))
-    ? `Set today, ${formatTime(updatedAt)}`
-    : `Set ${formatDate(updatedAt)}`;
+  const dayCount = differenceInCalendarDays(new Date(), new Date(updatedAt));
+  return dayCount > 0
+    ? `${formatCount(dayCount, 'day')} old`
+    : `Set today, ${formatTime(updatedAt)}`;
 };
 
 /** Returns the first day's steps in the order in which they build on each other. */
 export const listSetupSteps = overview => [
   {
     title: 'Set your metal rates',
-    description: 'Every amount is worked out from them.',
+    description: 'They price every design.',
     routeName: 'AdminRates',
     isDone: overview.ratesUpdatedAt !== null,
   },
   {
     title: 'Create a collection',
-    description: 'Buyers browse your designs by collection.',
+    description: 'Buyers browse by collection.',
     routeName: 'AdminCollectionForm',
     isDone: overview.collectionCount > 0,
   },
   {
     title: 'Add a design',
-    description: 'With its weights, making charge and photos.',
+    description: 'Weights, making charge and photos.',
     routeName: 'AdminDesignForm',
     isDone: overview.designCount > 0,
   },

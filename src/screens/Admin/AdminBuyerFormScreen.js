@@ -1,7 +1,6 @@
 import EditBuyerForm from '../../components/buyers/EditBuyerForm';
 import NewBuyerForm from '../../components/buyers/NewBuyerForm';
-import { QueryState, SkeletonRows } from '../../components/common';
-import Screen from '../../components/layout/Screen';
+import FormLoadingScreen from '../../components/catalogueAdmin/FormLoadingScreen';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
 import { api } from '../../store/api';
 
@@ -10,12 +9,7 @@ const StoredBuyer = ({ buyerId }) => {
   return query.data ? (
     <EditBuyerForm buyer={query.data} />
   ) : (
-    <Screen scroll title="Buyer">
-      <QueryState
-        query={query}
-        skeleton={<SkeletonRows thumbnailSize={36} />}
-      />
-    </Screen>
+    <FormLoadingScreen title="Buyer" query={query} fieldCount={6} />
   );
 };
 

@@ -33,7 +33,7 @@ const AdminBuyersScreen = ({ navigation }) => {
     <EmptyState
       icon={SearchX}
       title="No buyers match"
-      message="Search by business, contact person, e-mail or phone."
+      message="Try another name, phone number or e-mail address."
       actionLabel="Show all buyers"
       onAction={() => changeText('')}
     />

@@ -3,7 +3,11 @@ import ImportFileCard from '../../components/catalogueImport/ImportFileCard';
 import ImportFooter from '../../components/catalogueImport/ImportFooter';
 import ImportGuide from '../../components/catalogueImport/ImportGuide';
 import ImportReport from '../../components/catalogueImport/ImportReport';
-import { EmptyState, InlineMessage } from '../../components/common';
+import {
+  EmptyState,
+  InlineMessage,
+  SkeletonRows,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import {
   describeImportResult,
@@ -49,6 +53,7 @@ const AdminImportScreen = ({ navigation }) => {
           onAction={isTransientError(error) ? recheckFile : undefined}
         />
       )}
+      {step === 'checking' && <SkeletonRows count={2} thumbnailSize={36} />}
       {report && <ImportReport report={report} />}
       {!report && step !== 'checking' && <ImportGuide />}
     </Screen>

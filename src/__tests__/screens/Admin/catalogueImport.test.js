@@ -49,7 +49,7 @@ test('errors are listed by row and column, and block the import', async () => {
 
   await press('Choose a file');
 
-  expect(screen.getByText('Row 7 · purity')).toBeOnTheScreen();
+  expect(screen.getByText('Row 7 · Purity')).toBeOnTheScreen();
   expect(screen.getByText(ROW_ERROR.message)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
 });
@@ -73,7 +73,7 @@ test('errors that appear after the check are not shown as success', async () => 
 
   await press('Import 3 designs');
 
-  expect(screen.getByText('Row 7 · purity')).toBeOnTheScreen();
+  expect(screen.getByText('Row 7 · Purity')).toBeOnTheScreen();
   expect(screen.queryByText('Import complete')).toBeNull();
 });
 

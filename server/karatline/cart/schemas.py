@@ -19,7 +19,7 @@ class CartEdit(Edit):
     remark: Remark | None = Field(default=None, description="Omit it to keep the line's remark")
     is_existing_line: bool = Field(
         default=False,
-        description="The phone saw the line in the cart, so the edit is void if it has been ordered",
+        description="The phone saw the line in the cart, so an order since then voids the edit",
     )
 
     @model_validator(mode="after")

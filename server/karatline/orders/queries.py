@@ -52,7 +52,7 @@ SELECT_LINES = (
     .where(col(OrderLine.order_id) == bindparam("order_id"))
     .order_by(col(OrderLine.position))
 )
-SELECT_HISTORY = (
+SELECT_HISTORY: Select[Any] = (
     select(
         col(OrderStatusChange.status),
         col(OrderStatusChange.created_at).label("at"),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants';
+import { colors, ORDER_STATUS_LABELS, radii, spacing } from '../../constants';
 import { formatBuyerName } from '../../features/orders/orderSteps';
 import { formatCount, formatDate, formatWeight } from '../../utils/format';
 import { Card, Text, Thumbnail } from '../common';
@@ -15,6 +15,12 @@ const MAX_THUMBNAIL_COUNT = 3;
 const OrderCard = ({ order, hasBuyerName = false }) => {
   const navigation = useNavigation();
   const date = formatDate(order.createdAt);
+  const title = hasBuyerName
+    ? formatBuyerName(order.businessName)
+    : order.orderNo;
+  const caption = hasBuyerName ? `${order.orderNo} · ${date}` : date;
+  const pieces = formatCount(order.totalPieces, 'piece');
+  const weight = `${formatWeight(order.totalNet)} net`;
   // With more designs than tiles, the last tile counts the rest.
   const thumbnailCount =
     order.designCount > MAX_THUMBNAIL_COUNT
@@ -23,16 +29,17 @@ const OrderCard = ({ order, hasBuyerName = false }) => {
 
   return (
     <Card
+      accessibilityLabel={[
+        title,
+        caption,
+        ORDER_STATUS_LABELS[order.status],
+        pieces,
+        weight,
+      ].join(', ')}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
       style={styles.card}
     >
-      <OrderHeading
-        title={
-          hasBuyerName ? formatBuyerName(order.businessName) : order.orderNo
-        }
-        caption={hasBuyerName ? `${order.orderNo} · ${date}` : date}
-        status={order.status}
-      />
+      <OrderHeading title={title} caption={caption} status={order.status} />
       <View style={styles.contents}>
         {Array.from({ length: thumbnailCount }, (_, index) => (
           <Thumbnail
@@ -54,10 +61,10 @@ const OrderCard = ({ order, hasBuyerName = false }) => {
         )}
         <View style={styles.figures}>
           <Text variant="smallStrong" align="right">
-            {formatCount(order.totalPieces, 'piece')}
+            {pieces}
           </Text>
           <Text variant="caption" align="right">
-            {`${formatWeight(order.totalNet)} net`}
+            {weight}
           </Text>
         </View>
       </View>

@@ -7,9 +7,7 @@ import StatusChip from './StatusChip';
 const OrderHeading = ({ title, caption, status }) => (
   <View style={styles.row}>
     <View style={styles.text}>
-      <Text variant="bodyStrong" numberOfLines={2}>
-        {title}
-      </Text>
+      <Text variant="bodyStrong">{title}</Text>
       <Text variant="caption">{caption}</Text>
     </View>
     <StatusChip status={status} style={styles.chip} />

@@ -8,7 +8,7 @@ import {
   formatBuyerName,
 } from '../../features/orders/orderSteps';
 import { formatDateTime } from '../../utils/format';
-import { Card, Divider, Icon, Text } from '../common';
+import { Card, Icon, Text } from '../common';
 import Remark from './Remark';
 import StatusChangeButton from './StatusChangeButton';
 
@@ -81,17 +81,15 @@ const OrderTimeline = ({ order, isAdmin }) => {
         />
       ))}
       {canCancel(order) && (
-        <>
-          <Divider style={styles.divider} />
+        <View style={styles.cancelRow}>
           <StatusChangeButton
             order={order}
             status="Cancelled"
             variant="text"
             size="small"
             color={colors.danger}
-            style={styles.cancelButton}
           />
-        </>
+        </View>
       )}
     </Card>
   );
@@ -114,8 +112,13 @@ const styles = StyleSheet.create({
   cancelled: { backgroundColor: colors.danger, borderColor: colors.danger },
   text: { flex: 1 },
   textAboveStep: { paddingBottom: spacing.md },
-  divider: { marginTop: spacing.md, marginBottom: spacing.xs },
-  cancelButton: { marginBottom: -spacing.sm },
+  cancelRow: {
+    marginTop: spacing.md,
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });
 
 export default OrderTimeline;

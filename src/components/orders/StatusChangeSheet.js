@@ -14,8 +14,8 @@ import { formatCount, formatWeight } from '../../utils/format';
 import {
   BottomSheet,
   Button,
+  FormFooter,
   FormTextField,
-  InlineMessage,
   Text,
 } from '../common';
 
@@ -35,14 +35,10 @@ const StatusChangeSheet = ({ order, status, isVisible, onClose }) => {
 
   const footer = (
     <>
-      {Boolean(form.errorMessage) && (
-        <InlineMessage message={form.errorMessage} />
-      )}
-      <Button
+      <FormFooter
+        form={form}
         label={label}
         variant={isCancellation ? 'danger' : 'primary'}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
       />
       {isCancellation && (
         <Button label="Keep order" variant="outline" onPress={onClose} />

@@ -1,23 +1,16 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
 import { useConfirm, useToast } from '../../components/common';
-import { applyFieldErrors, getErrorMessage } from '../../utils/errors';
+import { useApiForm } from '../../hooks/useApiForm';
 import { describeStatus, formatBuyerName, STATUS_TEXTS } from './orderSteps';
 import { changeOrderStatus } from './orderThunks';
 
 export const MAX_REMARK_LENGTH = 200;
 
-const remarkSchema = object({
-  remark: string()
-    .trim()
-    .max(MAX_REMARK_LENGTH)
-    .when('$isRemarkRequired', {
-      is: true,
-      then: schema =>
-        schema.required('Tell the buyer why the order is cancelled'),
-    }),
+const remarkRule = string().trim().max(MAX_REMARK_LENGTH);
+const optionalRemarkSchema = object({ remark: remarkRule });
+const requiredRemarkSchema = object({
+  remark: remarkRule.required('Tell the buyer why the order is cancelled'),
 });
 
 const describeConflict = (order, requestedStatus, isAdmin) => {
@@ -46,11 +39,6 @@ export const useStatusChangeForm = ({ order, status, isAdmin, onDone }) => {
   const confirm = useConfirm();
   const showToast = useToast();
   const isRemarkRequired = isAdmin && status === 'Cancelled';
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { remark: '' },
-    resolver: yupResolver(remarkSchema),
-    context: { isRemarkRequired },
-  });
 
   const reportOutcome = outcome =>
     outcome.isApplied
@@ -61,25 +49,16 @@ export const useStatusChangeForm = ({ order, status, isAdmin, onDone }) => {
           cancelLabel: null,
         });
 
-  const submit = handleSubmit(async ({ remark }) => {
-    try {
+  const form = useApiForm({
+    schema: isRemarkRequired ? requiredRemarkSchema : optionalRemarkSchema,
+    defaultValues: { remark: '' },
+    onSubmit: async ({ remark }) => {
       const outcome = await dispatch(
         changeOrderStatus(order.id, { status, remark }),
       );
       onDone();
       reportOutcome(outcome);
-    } catch (error) {
-      if (!applyFieldErrors(error, setError)) {
-        setError('root', { message: getErrorMessage(error) });
-      }
-    }
+    },
   });
-
-  return {
-    control,
-    submit,
-    isRemarkRequired,
-    isSubmitting: formState.isSubmitting,
-    errorMessage: formState.errors.root?.message,
-  };
+  return { ...form, isRemarkRequired };
 };

@@ -1,4 +1,4 @@
-import { getButton, openTab } from './cataloguePages';
+import { getButton, openCart } from './cartPages';
 import { BUYER, expect } from './support';
 
 export const getListField = page =>
@@ -10,10 +10,10 @@ export const openScanner = page =>
   getButton(page, 'Scan a design code').click();
 
 /** Signs in on a new phone whose cart holds `lines`, and opens the Cart tab. */
-export const openCart = async ({ buyerApi, openPhone }, lines) => {
+export const openPhoneWithCart = async ({ buyerApi, openPhone }, lines) => {
   await buyerApi.addToCart(lines);
   const page = await openPhone(BUYER);
-  await openTab(page, 'Cart');
+  await openCart(page);
   await expect(getButton(page, 'Download quotation')).toBeEnabled();
   return page;
 };

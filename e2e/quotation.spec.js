@@ -1,5 +1,9 @@
 import { getButton } from './cataloguePages';
-import { editQuotation, listCatalogueLines, openCart } from './quickOrderPages';
+import {
+  editQuotation,
+  listCatalogueLines,
+  openPhoneWithCart,
+} from './quickOrderPages';
 import {
   expect,
   getDeviceEvents,
@@ -34,7 +38,7 @@ test('acceptance check 8: Share opens a PDF with the line and the totals', async
   buyerApi,
   openPhone,
 }) => {
-  const page = await openCart({ buyerApi, openPhone }, TWO_RINGS);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, TWO_RINGS);
 
   await getButton(page, 'Download quotation').click();
   const file = await shareQuotation(page);
@@ -56,7 +60,7 @@ test('a saved quotation has the markup in its amounts and names no supplier', as
   openPhone,
 }) => {
   const supplier = await buyerApi.get('/supplier');
-  const page = await openCart({ buyerApi, openPhone }, TWO_RINGS);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, TWO_RINGS);
   await getButton(page, 'Download quotation').click();
 
   await editQuotation(page, { customerName: 'Mrs Rao', markup: '12.5' });
@@ -84,7 +88,7 @@ test('60 lines with long names print with nothing split or clipped', async ({
     .repeat(3)
     .trim();
   await buyerApi.patch('/me', { businessName });
-  const page = await openCart({ buyerApi, openPhone }, lines);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, lines);
 
   await getButton(page, 'Download quotation').click();
   const { text: html } = await shareQuotation(page);
@@ -116,7 +120,7 @@ test('offline, Download quotation refuses and creates nothing', async ({
   buyerApi,
   openPhone,
 }) => {
-  const page = await openCart({ buyerApi, openPhone }, TWO_RINGS);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, TWO_RINGS);
   await goOffline(page);
 
   await getButton(page, 'Download quotation').click();

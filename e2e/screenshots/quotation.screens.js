@@ -1,5 +1,5 @@
 import { getButton, openTab } from '../cataloguePages';
-import { editQuotation, openCart } from '../quickOrderPages';
+import { editQuotation, openPhoneWithCart } from '../quickOrderPages';
 import {
   capture,
   expect,
@@ -28,7 +28,7 @@ const capturePreview = async (page, name, options) => {
 };
 
 test('preview and recent quotations', async ({ buyerApi, openPhone }) => {
-  const page = await openCart({ buyerApi, openPhone }, LINES);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, LINES);
   await downloadQuotation(page);
   await capturePreview(page, 'at-cost');
   await getButton(page, 'Recent quotations').click();
@@ -57,7 +57,7 @@ test('preview and recent quotations', async ({ buyerApi, openPhone }) => {
 });
 
 test('states', async ({ buyerApi, adminApi, openPhone }) => {
-  const page = await openCart({ buyerApi, openPhone }, LINES);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, LINES);
   const releaseRequests = await holdRequests(page, 'GET /cart');
   await downloadQuotation(page);
   await capture(page, 'loading');
@@ -79,7 +79,7 @@ test('states', async ({ buyerApi, adminApi, openPhone }) => {
 });
 
 test('showroom mode', async ({ buyerApi, openPhone }) => {
-  const page = await openCart({ buyerApi, openPhone }, LINES);
+  const page = await openPhoneWithCart({ buyerApi, openPhone }, LINES);
   await openTab(page, 'Profile');
   await page.getByRole('switch', { name: 'Showroom mode' }).click();
   await openTab(page, 'Cart');

@@ -11,7 +11,7 @@ import { formatCount, formatWeight } from '../../utils/format';
 import { Button, Text } from '../common';
 
 const describeUnresolved = rowCount =>
-  `${formatCount(rowCount, 'line needs', 'lines need')} your attention and will stay here.`;
+  `${formatCount(rowCount, 'line needs', 'lines need')} attention and will stay.`;
 
 const QuickOrderFooter = ({ rows, isChecking, onAdd, onShowUnresolved }) => {
   const formatAmount = useAmountFormatter();

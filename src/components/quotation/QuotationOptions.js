@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import truncate from 'lodash/truncate';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -38,7 +39,9 @@ const QuotationOptions = ({ options, isMarkupHidden, onChange }) => {
     <Card padding="horizontal">
       <ListRow
         icon={UserRound}
-        title={customerName ? `For ${customerName}` : 'No customer name'}
+        title={
+          customerName ? `For ${truncate(customerName)}` : 'Add a customer name'
+        }
         subtitle={!isMarkupHidden && `Markup ${markupPercent}%`}
         right={
           <Text variant="smallStrong" color={colors.action}>

@@ -13,7 +13,8 @@ import { Button, EmptyState, InlineMessage } from '../common';
 import Screen from '../layout/Screen';
 import PageSkeleton from './PageSkeleton';
 
-const AT_COST_MESSAGE = 'With no markup, these amounts equal your cost.';
+const AT_COST_MESSAGE =
+  'With no markup, these amounts equal your cost and reveal the making charge.';
 
 /** A screen with the PDF of `quotation`, Save and Share. `children` go above it. */
 const QuotationPreview = ({ quotation, right, children }) => {

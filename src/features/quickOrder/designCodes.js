@@ -11,6 +11,9 @@ import {
   WEIGHT_OR_PURITY_UNIT,
 } from './vocabulary';
 
+// Forty sizes and a remark fit; the cost of reading grows faster than the length.
+const MAX_ENTRY_LENGTH = 1500;
+
 const LABEL = `${SIZE_LABEL}|${QUANTITY_LABEL}`;
 const WORD = /[a-z\d]+(?:[-/._][a-z\d]+)*/gi;
 const KEYWORD = createPattern(
@@ -25,7 +28,7 @@ const PHRASE_END = createPattern(`[\\t,;|:=×*]| (?:x|-|${LABEL})(?![a-z])|$`);
 const QUANTITY_SUFFIX = createPattern(
   `^(.*\\d)(?:x\\d+(?:${COUNT_UNIT})?|-\\d+(?:${COUNT_UNIT}))$`,
 );
-const NUMERIC_SUFFIX = /^(.*?[a-z].*?\d)[-/]\d[\d./x-]*$/i;
+const NUMERIC_SUFFIX = /^([^a-z]*[a-z].*?\d)[-/]\d[\d./x-]*$/i;
 
 const createCandidate = (text, start, flags) => ({
   code: text.toUpperCase(),
@@ -107,6 +110,9 @@ const findLeadingCandidates = ([first, second], body) => {
  * first, as `{code, start, end, isExactOnly?, isUncertain?}`.
  */
 export const findCodeCandidates = entry => {
+  if (entry.length > MAX_ENTRY_LENGTH) {
+    return [];
+  }
   const [body] = splitRemark(entry);
   const words = [...body.matchAll(WORD)].map(match => ({
     text: match[0],

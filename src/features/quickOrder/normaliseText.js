@@ -29,4 +29,6 @@ export const normaliseText = text =>
     .replace(/[✕✖]/g, '×')
     .replace(KEYCAP_NUMBER, keycaps => `${keycaps.replace(/\D/g, '')}) `)
     .replace(EMOJI, ' ')
+    .replace(/ {2,}/g, ' ')
+    .replace(/(\s)\.(?=\d)/g, (match, space) => `${space}0.`)
     .replace(CHAT_EMPHASIS, '$1$3');

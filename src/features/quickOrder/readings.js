@@ -44,9 +44,11 @@ const listLayouts = (values, isEach) => {
   }
   const addSizeList = (sizes, qty) => {
     if (sizes.length > 1 && !sizes.some(size => size.followsOperator)) {
+      // "12-16" may include the sizes between the two.
+      const isRange = sizes.slice(1).some(size => size.followsDash);
       layouts.push({
         pairs: sizes.map(size => [size, qty]),
-        isConventional: isEach || !qty,
+        isConventional: (isEach || !qty) && !isRange,
       });
     }
   };
@@ -77,6 +79,11 @@ const listLabelledReadings = ({ values, isEach }, design) => {
   return uniqBy(readings, ({ items }) => JSON.stringify(items));
 };
 
+// A row of bare numbers that are not all sizes is more likely to hold weights or
+// amounts than a list of sizes with a mistake.
+const isCorrectable = ({ isConventional, items }) =>
+  isConventional && (items.length === 1 || items[0].qty !== null);
+
 const doubleReading = reading => ({
   ...reading,
   items: reading.items.map(({ size, qty }) => ({ size, qty: qty && qty * 2 })),
@@ -98,7 +105,7 @@ export const listReadings = (details, design) => {
   const plausibleReadings =
     offeredReadings.length > 0 || !mentionsSize
       ? offeredReadings
-      : readings.filter(reading => reading.isConventional).slice(0, 1);
+      : readings.filter(isCorrectable).slice(0, 1);
   // An earring design is a pair. For anything else, a pair may be two pieces.
   return details.isInPairs && design.category !== 'earring'
     ? plausibleReadings.flatMap(reading => [reading, doubleReading(reading)])

@@ -1,6 +1,7 @@
 import { normaliseText } from './normaliseText';
 import { labelRow, parseHeader } from './spreadsheet';
 import {
+  COUNT_UNIT,
   createPattern,
   QUANTITY_LABEL,
   REMARK_LABEL,
@@ -19,11 +20,14 @@ const CHAT_PREFIX = createPattern(
 const LIST_MARKER = /^(?:[-*•·◦▪●○>]+|\(?\d{1,3}(?:\.?\)|\.(?!\d)))\s*/;
 const REMARK_START = createPattern(`\\b(?:${REMARK_LABEL}) ?:`);
 const NEXT_DESIGN = createPattern(
-  `\\s*(?:[,;&+]|\\band\\b)\\s*(?!(?:x|${SIZE_LABEL}|${QUANTITY_LABEL})\\d|(?:${SIZE_LABEL}|${QUANTITY_LABEL})-)(?=[a-z]+-?\\d)`,
+  `\\s?(?:[,;&+]|\\band\\b)\\s?(?!(?:x|${SIZE_LABEL}|${QUANTITY_LABEL})\\d|(?:${SIZE_LABEL}|${QUANTITY_LABEL})-)(?=[a-z]+-?\\d)`,
 );
 const DESIGN_NUMBER = /[a-z]-?\d/i;
 const SIZE_ROW = createPattern(
   `^(?:(?:${SIZE_LABEL})(?![a-z]).*\\d|\\d{1,2}(?:\\.\\d+)? *[x×*=:-] *\\d{1,3}(?!\\d))`,
+);
+const QUANTITY_ROW = createPattern(
+  `^(?:(?:${QUANTITY_LABEL})\\W+\\d+(?: ?(?:${COUNT_UNIT}))?|\\d+ ?(?:${COUNT_UNIT}))$`,
 );
 
 const removePrefixes = line =>
@@ -57,7 +61,7 @@ const splitDesigns = line => {
 };
 
 const continuesEntry = (line, entry = '') =>
-  SIZE_ROW.test(line) &&
+  (SIZE_ROW.test(line) || QUANTITY_ROW.test(line)) &&
   !DESIGN_NUMBER.test(
     line.replace(createPattern(`x|${SIZE_LABEL}`, 'g'), ''),
   ) &&

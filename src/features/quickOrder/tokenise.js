@@ -54,7 +54,8 @@ const splitTokens = (text, design) => {
     const input = remainder;
     const [type, pattern] = patterns.find(([, each]) => each.test(input));
     const [tokenText] = input.match(pattern);
-    tokens.push({ type, text: tokenText });
+    const followsDash = Boolean(tokens.at(-1)?.text.includes('-'));
+    tokens.push({ type, text: tokenText, followsDash });
     remainder = input.slice(tokenText.length);
   }
   return tokens.filter(({ type }) => type !== 'space');
@@ -93,8 +94,8 @@ const getRole = (tokens, index) => {
 
 /**
  * Reads the text around a design number. Returns its `values`, as `{text, role,
- * followsOperator, multiplier}`, the `unknownWords`, the `repeatMarker`, and
- * the flags `isEach` and `isInPairs`.
+ * followsOperator, followsDash, multiplier}`, the `unknownWords`, the
+ * `repeatMarker`, and the flags `isEach` and `isInPairs`.
  */
 export const tokeniseDetails = (text, design) => {
   const tokens = splitTokens(text, design)
@@ -113,6 +114,7 @@ export const tokeniseDetails = (text, design) => {
             text: token.text,
             role: getRole(tokens, index),
             followsOperator: tokens[index - 1]?.type === 'operator',
+            followsDash: token.followsDash,
             multiplier: DOZEN.test(tokens[index + 1]?.text ?? '') ? 12 : 1,
           }
         : [],

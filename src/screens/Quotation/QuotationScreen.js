@@ -1,13 +1,20 @@
 import History from 'lucide-react-native/icons/history';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EmptyState, ErrorState, IconButton } from '../../components/common';
+import {
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Skeleton,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import PageSkeleton from '../../components/quotation/PageSkeleton';
 import QuotationOptions from '../../components/quotation/QuotationOptions';
 import QuotationPreview from '../../components/quotation/QuotationPreview';
 import ShowroomNotice from '../../components/quotation/ShowroomNotice';
+import { radii, spacing } from '../../constants';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { useCartQuotation } from '../../features/quotation/useCartQuotation';
 import { isOfflineError, OFFLINE_MESSAGE } from '../../utils/errors';
@@ -54,7 +61,12 @@ const QuotationScreen = ({ navigation }) => {
       return <ErrorState error={error} onRetry={retry} />;
     }
     if (!cart) {
-      return <PageSkeleton />;
+      return (
+        <View style={styles.loading}>
+          <Skeleton height={62} radius={radii.card} />
+          <PageSkeleton />
+        </View>
+      );
     }
     if (quotation) {
       return <ShowroomNotice />;
@@ -84,5 +96,14 @@ const QuotationScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  loading: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+});
 
 export default QuotationScreen;

@@ -34,7 +34,7 @@ const ScannerScreen = () => {
   return (
     <ScannerLayout
       title="Scan a code"
-      hint="Point at the QR code or barcode on the tag"
+      hint="Point at the tag's QR code or barcode"
       lookup={lookup}
       onScan={handleScan}
     />

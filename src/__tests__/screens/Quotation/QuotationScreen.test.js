@@ -10,7 +10,7 @@ import {
   setIsOnline,
 } from '../../support';
 
-const AT_COST_MESSAGE = 'With no markup, these amounts equal your cost.';
+const AT_COST_MESSAGE = /these amounts equal your cost/;
 
 /** Opens a cart of 2 × R-101, which costs 52,000.00. */
 const openCart = async options => {

@@ -9,6 +9,7 @@ from karatline.account_data.router import router as account_data_router
 from karatline.accounts.router import router as accounts_router
 from karatline.auth.router import router as auth_router
 from karatline.body_limit import BodyLimitMiddleware
+from karatline.cache_control import NoStoreMiddleware
 from karatline.cart.router import router as cart_router
 from karatline.catalogue.router import router as catalogue_router
 from karatline.catalogue_import.router import router as catalogue_import_router
@@ -64,6 +65,7 @@ def build_api() -> FastAPI:
         docs=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

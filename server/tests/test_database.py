@@ -7,7 +7,12 @@ from sqlalchemy import text
 from karatline.application import create_app
 from karatline.database import SessionDep, execute_statement
 from karatline.settings import Settings
-from tests.support.databases import build_alembic_config, create_migrated_database, execute_sql
+from tests.support.databases import (
+    build_alembic_config,
+    create_empty_database,
+    create_migrated_database,
+    execute_sql,
+)
 from tests.support.recorders import RecordingMailer
 
 TERMINATE_OTHER_CONNECTIONS = """
@@ -43,7 +48,7 @@ async def test_lost_connection_is_a_503_and_the_pool_recovers(
 
 
 async def test_health_fails_without_its_database(settings: Settings) -> None:
-    with create_migrated_database() as dropped_url:
+    with create_empty_database() as dropped_url:
         app = create_app(
             settings.model_copy(update={"database_url": dropped_url}), RecordingMailer()
         )

@@ -35,7 +35,7 @@ def build_alembic_config(database_url: str) -> Config:
 
 
 @contextmanager
-def create_migrated_database() -> Iterator[str]:
+def create_empty_database() -> Iterator[str]:
     """Yield the URL of a new database, and drop it on exit."""
     name = f"karatline_test_{uuid4().hex}"
     identifier = sql.Identifier(name)
@@ -44,11 +44,16 @@ def create_migrated_database() -> Iterator[str]:
         execute_sql(
             SERVER_URL, sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(identifier)
         )
-        database_url = make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
-        command.upgrade(build_alembic_config(database_url), "head")
-        yield database_url
+        yield make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         execute_sql(SERVER_URL, sql.SQL("DROP DATABASE {} WITH (FORCE)").format(identifier))
+
+
+@contextmanager
+def create_migrated_database() -> Iterator[str]:
+    with create_empty_database() as database_url:
+        command.upgrade(build_alembic_config(database_url), "head")
+        yield database_url
 
 
 def execute_sql(database_url: str, statement: sql.Composed | str) -> None:

@@ -15,6 +15,7 @@ const PreferenceRows = ({ hasShowroomMode }) => {
         <SwitchRow
           icon={Bell}
           title="Order notifications"
+          subtitle="On your phones and by e-mail"
           value={notifications.isEnabled}
           onValueChange={notifications.setEnabled}
         />

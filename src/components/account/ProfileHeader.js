@@ -5,6 +5,8 @@ import { getInitials } from '../../features/account/getInitials';
 import { AppBar, Text } from '../common';
 
 const MONOGRAM_SIZE = 60;
+// A longer name would not fit two lines of the heading type.
+const MAX_HEADING_LENGTH = 28;
 
 const ProfileHeader = ({ user }) => {
   const contactName =
@@ -26,9 +28,13 @@ const ProfileHeader = ({ user }) => {
         <View style={styles.names}>
           <Text
             role="heading"
-            variant="heading"
+            variant={
+              user.businessName.length > MAX_HEADING_LENGTH
+                ? 'title'
+                : 'heading'
+            }
             color={colors.textOnBar}
-            numberOfLines={2}
+            numberOfLines={4}
           >
             {user.businessName}
           </Text>
@@ -62,7 +68,7 @@ const styles = StyleSheet.create({
     borderColor: colors.goldOnBar,
     borderRadius: radii.round,
   },
-  names: { flex: 1 },
+  names: { flex: 1, gap: 2 },
 });
 
 export default ProfileHeader;

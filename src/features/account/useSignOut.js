@@ -8,7 +8,7 @@ import { selectUnsyncedCount } from '../sync/editQueueSlice';
 const SIGN_OUT_DIALOG = {
   title: 'Sign out?',
   message:
-    'Everything that Karatline keeps on this phone is erased. What is in your account stays there.',
+    'Your account keeps its data. Anything saved only on this phone, such as quotations, is erased.',
   confirmLabel: 'Sign out',
 };
 

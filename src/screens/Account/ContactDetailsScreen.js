@@ -79,7 +79,7 @@ const ContactDetailsScreen = ({ navigation }) => {
             control={form.control}
             name="deliveryAddress"
             label="Delivery address"
-            hint="Orders already placed keep the details they were placed with."
+            hint="Changes apply to new orders only."
             autoComplete="street-address"
             maxLength={MAX_LENGTHS.deliveryAddress}
             multiline

@@ -58,7 +58,7 @@ const DeviceGroups = ({ devices }) => {
             onPress={signOutOthers}
           />
           <Text variant="caption" align="center">
-            If you do not recognise a device, change your password too.
+            Unknown device? Change your password too.
           </Text>
         </>
       )}

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import DataCard from '../../components/account/DataCard';
 import {
@@ -10,10 +11,10 @@ import {
   DetailRow,
   InlineMessage,
   QueryState,
-  SkeletonRows,
+  Skeleton,
 } from '../../components/common';
 import Screen from '../../components/layout/Screen';
-import { colors } from '../../constants';
+import { colors, spacing } from '../../constants';
 import { shareAccountData } from '../../features/account/accountThunks';
 import { describeAccountData } from '../../features/account/describeAccountData';
 import { useDataSummary } from '../../features/account/useDataSummary';
@@ -50,6 +51,18 @@ const DataCards = ({ rowsBySection }) =>
     </DataCard>
   ));
 
+const DataCardSkeletons = () => (
+  <View style={styles.skeletons}>
+    {SECTIONS.map(({ name, ...cardProps }) => (
+      <DataCard key={name} {...cardProps}>
+        {['90%', '70%', '80%'].map(width => (
+          <Skeleton key={width} width={width} style={styles.skeletonLine} />
+        ))}
+      </DataCard>
+    ))}
+  </View>
+);
+
 const DownloadButton = () => {
   const dispatch = useDispatch();
   const [{ isPending, error }, setRequest] = useState({});
@@ -83,10 +96,7 @@ const YourDataScreen = ({ navigation }) => {
       onRefresh={query.refresh}
       isRefreshing={query.isRefreshing}
     >
-      <QueryState
-        query={query}
-        skeleton={<SkeletonRows count={3} thumbnailSize={36} />}
-      >
+      <QueryState query={query} skeleton={<DataCardSkeletons />}>
         {summary => (
           <>
             <DataCards rowsBySection={describeAccountData(user, summary)} />
@@ -106,5 +116,10 @@ const YourDataScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  skeletons: { gap: spacing.md },
+  skeletonLine: { marginVertical: spacing.sm },
+});
 
 export default YourDataScreen;

@@ -36,7 +36,8 @@ def encode_descriptors(descriptors: Array) -> Array:
 
 
 def decode_descriptors(codes: Array) -> Array:
-    return np.asarray(load_codec().sa_decode(codes))
+    descriptors = load_codec().sa_decode(codes)
+    return np.asarray(descriptors / np.linalg.norm(descriptors, axis=1, keepdims=True))
 
 
 def train_codebook() -> None:

@@ -1,5 +1,8 @@
 """Find a product picture inside a screenshot, or inside a photo of a page or a screen."""
 
+from dataclasses import dataclass
+from itertools import combinations
+
 import cv2
 import numpy as np
 
@@ -21,9 +24,20 @@ MAX_TEXT_HEIGHT = 30
 MAX_PAGE_GRADIENT = 0.02
 MIN_INK_CONTRAST = 0.07
 MIN_PAGE_AREA_RATIO = 0.02
+MIN_PAGE_LEVEL = 100
 MAX_PAGE_COUNT = 4
+RIM_OBJECT_WEIGHT = 0.2
 MIN_PART_RATIO = 0.3
-CROP_MARGIN_RATIO = 0.08
+CROP_MARGIN_RATIO = 0.12
+
+
+@dataclass(frozen=True)
+class Picture:
+    piece: Mask
+    outline: Mask
+    page_colour: Array
+    # High for a detailed piece on a bright, otherwise empty page; 0 without a piece.
+    prominence: float
 
 
 def crop_embedded_picture(image: RgbImage) -> RgbImage | None:
@@ -36,15 +50,28 @@ def crop_embedded_picture(image: RgbImage) -> RgbImage | None:
     without_strokes = cv2.morphologyEx(brightness, cv2.MORPH_CLOSE, kernel)
     ink = without_strokes - brightness > MIN_INK_CONTRAST
 
-    best_prominence, picture = 0.0, None
-    for page in find_pages(without_strokes):
-        outline = fill_convex_outline(page)
-        piece = select_piece(outline & (ink | ~page), outline)
-        page_colour = np.maximum(np.median(small_image[page], axis=0), 1)
-        prominence = np.sqrt((piece & ink).sum()) * page_colour.mean() ** 2
-        if prominence > best_prominence:
-            best_prominence, picture = prominence, (piece, outline, page_colour)
-    return cut_out_piece(image, *picture) if picture else None
+    pages = [
+        page
+        for page in find_pages(without_strokes)
+        if np.median(small_image[page]) >= MIN_PAGE_LEVEL
+    ]
+    # A chain that runs from edge to edge splits its page in two, and neither half encloses it.
+    joined_pages = [first | second for first, second in combinations(pages, 2)]
+    for candidate_pages in (pages, joined_pages):
+        pictures = [locate_picture(small_image, page, ink) for page in candidate_pages]
+        best = max(pictures, key=lambda picture: picture.prominence, default=None)
+        if best and best.prominence > 0:
+            return cut_out_piece(image, best)
+    return None
+
+
+def locate_picture(image: RgbImage, page: Mask, ink: Mask) -> Picture:
+    outline = fill_convex_outline(page)
+    piece = select_piece(outline & (ink | ~page), outline)
+    page_colour = np.maximum(np.median(image[page], axis=0), 1)
+    page_coverage = page.sum() / max(outline.sum(), page.sum())
+    prominence = np.sqrt((piece & ink).sum()) * (page_colour.mean() * page_coverage) ** 2
+    return Picture(piece, outline, page_colour, prominence)
 
 
 def find_pages(brightness: Array) -> list[Mask]:
@@ -70,14 +97,16 @@ def select_piece(objects: Mask, outline: Mask) -> Mask:
     count, labels, statistics, _ = cv2.connectedComponentsWithStats(joined)
     widths, heights = statistics[:, cv2.CC_STAT_WIDTH], statistics[:, cv2.CC_STAT_HEIGHT]
     rim = outline & ~apply_morphology(outline, cv2.MORPH_ERODE, 3)
-    is_notch = np.bincount(labels[rim], minlength=count) > 0.4 * (widths + heights)
-    sizes = np.where(is_notch | (heights <= MAX_TEXT_HEIGHT), 0, statistics[:, cv2.CC_STAT_AREA])
+    rim_lengths = np.bincount(labels[rim], minlength=count)
+    is_notch = rim_lengths > 0.4 * (widths + heights)
+    sizes = statistics[:, cv2.CC_STAT_AREA] * np.where(rim_lengths > 0, RIM_OBJECT_WEIGHT, 1)
+    sizes[is_notch | (heights <= MAX_TEXT_HEIGHT)] = 0
     sizes[0] = 0
     return np.asarray((sizes > MIN_PART_RATIO * sizes.max())[labels])
 
 
-def cut_out_piece(image: RgbImage, piece: Mask, outline: Mask, page_colour: Array) -> RgbImage:
-    bounds = find_bounds(resize_mask(piece, image), CROP_MARGIN_RATIO)
-    crop = np.clip(image[bounds] * (255 / page_colour), 0, 255).astype(np.uint8)
-    crop[~resize_mask(outline, image)[bounds]] = 255
+def cut_out_piece(image: RgbImage, picture: Picture) -> RgbImage:
+    bounds = find_bounds(resize_mask(picture.piece, image), CROP_MARGIN_RATIO)
+    crop = np.clip(image[bounds] * (255 / picture.page_colour), 0, 255).astype(np.uint8)
+    crop[~resize_mask(picture.outline, image)[bounds]] = 255
     return np.asarray(crop)

@@ -13,6 +13,8 @@ from karatline.photo_search.vision.local_features import LocalFeatures
 from karatline.photo_search.vision.views import View
 
 PROBED_CELL_COUNT = 24
+# Bounds the work per patch, so that search time stops growing with the catalogue.
+MAX_COMPARISON_COUNT = 2500
 NEIGHBOUR_COUNT = 32
 # Added to patch counts, so that an image with few patches does not win on one chance vote.
 PATCH_COUNT_PRIOR = 30
@@ -26,6 +28,7 @@ class ImageIndex:
         self._patch_counts: list[int] = []
         self._patches = create_empty_index()
         self._patches.nprobe = PROBED_CELL_COUNT
+        self._patches.max_codes = MAX_COMPARISON_COUNT
         self._appearances = np.empty((0, APPEARANCE_LENGTH), np.float32)
 
     def add_images(self, images: Sequence[Sequence[Any]]) -> None:

@@ -16,8 +16,9 @@ from karatline.photo_search.vision.views import View, generate_views
 
 # Every image gets fewer votes as the catalogue grows, so votes count relative to this rank's.
 BASELINE_RANK = 10
-VOTE_WEIGHT = 0.4
-CLUTTER_PENALTY = 0.25
+RELIABLE_IMAGE_COUNT = 80
+VOTE_WEIGHT = 0.5
+CLUTTER_PENALTY = 0.22
 INLIER_WEIGHT = 0.15
 SATURATED_INLIER_COUNT = 20
 # Different designs of one shape correlate up to about this value.
@@ -25,10 +26,10 @@ CHANCE_CORRELATION = 0.6
 CORRELATION_WEIGHT = 2.0
 CERTAIN_CORRELATION = 0.85
 CERTAIN_INLIER_COUNT = 20
-SHORTLIST_LENGTH = 12
+SHORTLIST_LENGTH = 8
 RANKED_IMAGE_COUNT = 160
 # Evidence and the score that it earns. The second point is what unrelated photos rarely exceed.
-SCORE_CURVE = ((-1.0, 0.0), (-0.45, 0.25), (0.1, 0.65), (1.3, 1.0))
+SCORE_CURVE = ((-1.0, 0.0), (-0.45, 0.25), (0.1, 0.6), (1.6, 1.0))
 
 
 class PhotoRanking:
@@ -91,8 +92,11 @@ class PhotoRanking:
 
 
 def weigh_votes(votes: Array) -> Array:
-    baseline = np.sort(votes)[::-1][min(BASELINE_RANK, len(votes) // 2)]
-    return np.asarray(VOTE_WEIGHT * (votes - baseline))
+    lead = votes - np.sort(votes)[::-1][min(BASELINE_RANK, len(votes) // 2)]
+    # Every patch votes for something, so among few images a large lead can arise by chance.
+    reliability = math.sqrt(min(1, len(votes) / RELIABLE_IMAGE_COUNT))
+    # Levels off towards 1, which leaves the highest scores to images that also align.
+    return np.asarray(np.tanh(VOTE_WEIGHT * reliability * lead))
 
 
 def weigh_alignment(alignment: Alignment) -> float:

@@ -1,9 +1,9 @@
 """Check whether a view and a catalogue image show the same thing in the same arrangement."""
 
+import math
 from dataclasses import dataclass
 
 import cv2
-import faiss
 import numpy as np
 
 from karatline.photo_search.vision.image_features import SUBJECT_SIZE, THUMBNAIL_SIZE, ImageFeatures
@@ -12,7 +12,7 @@ from karatline.photo_search.vision.local_features import LocalFeatures
 from karatline.photo_search.vision.views import View
 
 MAX_PAIR_COUNT = 120
-ANGLE_TOLERANCE_DEGREES = 25
+ANGLE_TOLERANCE_RADIANS = math.radians(25)
 ZOOM_TOLERANCE_OCTAVES = 0.6
 POSITION_TOLERANCE_PIXELS = 5.0
 RANSAC_ITERATIONS = 300
@@ -51,16 +51,17 @@ def pair_patches(query: LocalFeatures, candidate: LocalFeatures) -> tuple[Array,
     """Return the positions, in each image, of similar patches that turn and zoom alike."""
     if not len(query.keypoints) or not len(candidate.keypoints):
         return np.empty((0, 2)), np.empty((0, 2))
-    distances, nearest = faiss.knn(query.descriptors, candidate.descriptors, 1)
-    query_rows = np.argsort(distances[:, 0])
+    similarities = query.descriptors @ candidate.descriptors.T
+    nearest = similarities.argmax(axis=1)
+    query_rows = np.argsort(-similarities[np.arange(len(nearest)), nearest])
     # One pair per catalogue patch: otherwise a row of equal stones pairs with a single stone.
-    _, first_uses = np.unique(nearest[query_rows, 0], return_index=True)
+    _, first_uses = np.unique(nearest[query_rows], return_index=True)
     query_rows = query_rows[np.sort(first_uses)][:MAX_PAIR_COUNT]
-    source, target = query.keypoints[query_rows], candidate.keypoints[nearest[query_rows, 0]]
+    source, target = query.keypoints[query_rows], candidate.keypoints[nearest[query_rows]]
 
-    rotation = target[:, 3] - source[:, 3]
+    rotation = np.radians(target[:, 3] - source[:, 3])
     zoom = np.log2(target[:, 2] / source[:, 2])
-    turns_alike = np.abs((rotation[:, None] - rotation + 180) % 360 - 180) < ANGLE_TOLERANCE_DEGREES
+    turns_alike = np.cos(rotation[:, None] - rotation) > math.cos(ANGLE_TOLERANCE_RADIANS)
     agreement = turns_alike & (np.abs(zoom[:, None] - zoom) < ZOOM_TOLERANCE_OCTAVES)
     largest_group = agreement[agreement.sum(axis=1).argmax()]
     return source[largest_group, :2], target[largest_group, :2]
@@ -73,7 +74,7 @@ def estimate_transform(source: Array, target: Array) -> tuple[Array | None, int]
     transform, inliers = cv2.estimateAffine2D(
         source, target, ransacReprojThreshold=POSITION_TOLERANCE_PIXELS, maxIters=RANSAC_ITERATIONS
     )
-    if transform is None or not np.isfinite(transform).all():
+    if transform is None or inliers.sum() < MIN_INLIER_COUNT or not np.isfinite(transform).all():
         return None, 0
     # SIFT repeats a point once per dominant angle; the repeats are not independent evidence.
     inlier_count = len(np.unique(target[inliers.ravel() > 0].round(), axis=0))

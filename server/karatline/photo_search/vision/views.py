@@ -22,7 +22,7 @@ from karatline.photo_search.vision.local_features import (
 )
 
 MAX_FEATURE_COUNT = 500
-WHOLE_PHOTO_SIZE = 448
+WHOLE_PHOTO_SIZE = 400
 LIGHT_BACKDROP_LEVEL = 200
 
 
@@ -39,11 +39,14 @@ class View:
 def generate_views(photo: RgbImage) -> Generator[View]:
     """Yield the views one at a time, so that a search can stop at the first certain match."""
     subject = crop_subject(photo, SUBJECT_SIZE)
-    yield create_view(subject, is_isolated=subject.has_plain_backdrop)
+    if subject.has_plain_backdrop:
+        yield create_view(subject, is_isolated=True)
     picture = crop_embedded_picture(photo)
     if picture is not None:
         yield create_view(crop_subject(picture, SUBJECT_SIZE), is_isolated=False)
     yield create_view(select_whole_image(photo, WHOLE_PHOTO_SIZE), is_isolated=False)
+    if not subject.has_plain_backdrop and not subject.mask.all():
+        yield create_view(subject, is_isolated=False)
 
 
 def create_view(subject: Subject, *, is_isolated: bool) -> View:

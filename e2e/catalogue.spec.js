@@ -6,7 +6,7 @@ import {
   openCollection,
   openSearch,
   openTab,
-  scrollUntilVisible,
+  scrollIntoView,
   typeSearch,
 } from './cataloguePages';
 import {
@@ -88,7 +88,7 @@ test('scrolling reaches the last page, and loads no full-size image', async ({
   );
 
   await getButton(page, 'All designs').click();
-  await scrollUntilVisible(page, getDesign(page, items.at(-1).designNo));
+  await scrollIntoView(page, getDesign(page, items.at(-1).designNo));
 
   const fullImagePaths = items.flatMap(design => design.imageUrls);
   expect(requestedPaths).toContain(items.at(-1).thumbnailUrl);
@@ -113,7 +113,7 @@ test('a cold start offline shows Home, the wishlist and viewed designs with thei
   buyerApi,
   openPhone,
 }) => {
-  await buyerApi.addToWishlist(['B-203']);
+  await buyerApi.addToWishlist(['N-502']);
   const page = await openPhone(BUYER);
   await openSearch(page);
   await typeSearch(page, 'tara');
@@ -129,7 +129,7 @@ test('a cold start offline shows Home, the wishlist and viewed designs with thei
   await expect(getDesigns(page).first().locator('img')).toBeVisible();
 
   await openTab(page, 'Wishlist');
-  await expect(getDesign(page, 'B-203').locator('img')).toBeVisible();
+  await expect(getDesign(page, 'N-502').locator('img')).toBeVisible();
 
   await openTab(page, 'Home');
   await openSearch(page);

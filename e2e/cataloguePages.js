@@ -28,10 +28,10 @@ export const chooseOption = async (page, chipName, optionName) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 };
 
-/** Scrolls the list under the middle of the screen until `locator` is rendered. */
-export const scrollUntilVisible = (page, locator) =>
+/** Scrolls the list under the middle of the screen until `locator` is in view. */
+export const scrollIntoView = (page, locator) =>
   expect(async () => {
     await page.mouse.move(195, 450);
     await page.mouse.wheel(0, 700);
-    await expect(locator).toBeVisible({ timeout: 300 });
+    await expect(locator).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });

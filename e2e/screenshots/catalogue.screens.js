@@ -6,7 +6,7 @@ import {
   openCollection,
   openSearch,
   openTab,
-  scrollUntilVisible,
+  scrollIntoView,
   typeSearch,
 } from '../cataloguePages';
 import {
@@ -114,8 +114,7 @@ test('Collection without a server', async ({ buyerPage: page }) => {
   await expect(getDesigns(page).first()).toBeVisible();
   await failRequests(page, 'GET /designs');
   const pageError = page.getByText('Could not load more designs.');
-  await scrollUntilVisible(page, pageError);
-  await pageError.scrollIntoViewIfNeeded();
+  await scrollIntoView(page, pageError);
   await capture(page, 'collection-page-error');
 
   await goOffline(page);

@@ -17,7 +17,7 @@ const CollectionTile = ({ collection, onPress }) => {
     >
       <Thumbnail url={collection.coverThumbnailUrl} style={styles.cover} />
       <View style={styles.text}>
-        <Text variant="smallMedium" numberOfLines={2} style={styles.fill}>
+        <Text variant="smallMedium" numberOfLines={2}>
           {collection.name}
         </Text>
         <Text variant="caption">{countText}</Text>
@@ -29,7 +29,7 @@ const CollectionTile = ({ collection, onPress }) => {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   cover: { width: '100%', aspectRatio: COVER_ASPECT_RATIO },
-  text: { flexGrow: 1, paddingVertical: 10, paddingHorizontal: spacing.md },
+  text: { gap: 1, paddingVertical: 10, paddingHorizontal: spacing.md },
 });
 
 export default CollectionTile;

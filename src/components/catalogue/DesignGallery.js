@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../constants';
+import { spacing } from '../../constants';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { usePlatform } from '../../hooks/usePlatform';
-import { IconButton, Thumbnail, Touchable } from '../common';
+import { IconButton, Text, Thumbnail, Touchable } from '../common';
 import PageDots from './PageDots';
 import ZoomOverlay from './ZoomOverlay';
 
@@ -18,7 +18,14 @@ const DesignGallery = ({ design, height }) => {
   const { imageUrls, thumbnailUrl } = design;
 
   if (imageUrls.length === 0) {
-    return <Thumbnail style={{ height }} />;
+    return (
+      <View>
+        <Thumbnail style={{ height: height / 2 }} />
+        <Text variant="caption" style={styles.caption}>
+          No photo yet
+        </Text>
+      </View>
+    );
   }
 
   const closeZoom = lastIndex => {
@@ -39,12 +46,13 @@ const DesignGallery = ({ design, height }) => {
             {/* The cached thumbnail shows while the full image loads, and offline. */}
             <Thumbnail
               url={pageIndex === 0 ? thumbnailUrl : null}
+              resizeMode="contain"
               style={styles.fill}
             />
             {Math.abs(pageIndex - index) <= 1 && (
               <CachedImage
                 uri={getMediaUrl(url)}
-                resizeMode="cover"
+                resizeMode="contain"
                 style={StyleSheet.absoluteFill}
               />
             )}
@@ -52,12 +60,16 @@ const DesignGallery = ({ design, height }) => {
         ))}
       </Pager>
       {imageUrls.length > 1 && (
-        <PageDots count={imageUrls.length} index={index} style={styles.dots} />
+        <PageDots
+          count={imageUrls.length}
+          index={index}
+          style={styles.caption}
+        />
       )}
       <IconButton
+        variant="floating"
         icon={Maximize2}
         size={18}
-        color={colors.bar}
         accessibilityLabel="Zoom"
         onPress={() => setIsZoomVisible(true)}
         style={styles.zoomButton}
@@ -71,8 +83,12 @@ const DesignGallery = ({ design, height }) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dots: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
-  zoomButton: { position: 'absolute', right: spacing.sm, bottom: 0 },
+  caption: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
+  zoomButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.md,
+  },
 });
 
 export default DesignGallery;

@@ -4,10 +4,7 @@ import {
   describeDesign,
   getDesignLabel,
 } from '../../features/catalogue/describeDesign';
-import {
-  findDesignNoRanges,
-  findNameRanges,
-} from '../../features/search/matchRanges';
+import { findMatchRanges } from '../../features/search/matchRanges';
 import { Card, Text, Thumbnail, Touchable } from '../common';
 import HighlightedText from './HighlightedText';
 
@@ -21,33 +18,36 @@ const DesignRow = ({
   searchText = '',
   onPress,
   right,
-}) => (
-  <Card padding="none" style={styles.card}>
-    <Touchable
-      accessibilityLabel={getDesignLabel(design)}
-      accessibilityHint={caption}
-      onPress={() => onPress(design)}
-      style={styles.main}
-    >
-      <Thumbnail url={design.thumbnailUrl} size={64} />
-      <View style={styles.text}>
-        <HighlightedText
-          variant="overline"
-          text={design.designNo}
-          ranges={findDesignNoRanges(design.designNo, searchText)}
-        />
-        <HighlightedText
-          variant="bodyMedium"
-          numberOfLines={2}
-          text={design.name}
-          ranges={findNameRanges(design.name, searchText)}
-        />
-        <Text variant="caption">{caption}</Text>
-      </View>
-    </Touchable>
-    {right && <View style={styles.right}>{right}</View>}
-  </Card>
-);
+}) => {
+  const ranges = findMatchRanges(design, searchText);
+  return (
+    <Card padding="none" style={styles.card}>
+      <Touchable
+        accessibilityLabel={getDesignLabel(design)}
+        accessibilityHint={caption}
+        onPress={() => onPress(design)}
+        style={styles.main}
+      >
+        <Thumbnail url={design.thumbnailUrl} size={64} />
+        <View style={styles.text}>
+          <HighlightedText
+            variant="overline"
+            text={design.designNo}
+            ranges={ranges.designNo}
+          />
+          <HighlightedText
+            variant="bodyMedium"
+            numberOfLines={2}
+            text={design.name}
+            ranges={ranges.name}
+          />
+          <Text variant="caption">{caption}</Text>
+        </View>
+      </Touchable>
+      {right && <View style={styles.right}>{right}</View>}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
@@ -31,7 +31,6 @@ const ZoomOverlay = ({ design, initialIndex, onClose }) => {
       accessibilityLabel={`Photos of ${design.designNo}`}
       onRequestClose={closeOverlay}
     >
-      <StatusBar barStyle="light-content" />
       <View style={styles.overlay} onAccessibilityEscape={closeOverlay}>
         <ZoomViewer
           key={viewerKey}
@@ -74,7 +73,7 @@ const ZoomOverlay = ({ design, initialIndex, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, backgroundColor: colors.barDark },
+  overlay: { flex: 1, backgroundColor: colors.imageBackdrop },
   close: { position: 'absolute', right: spacing.gutter },
   paging: {
     position: 'absolute',
@@ -83,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     borderRadius: radii.round,
-    backgroundColor: colors.barRaised,
+    backgroundColor: colors.bar,
   },
 });
 

@@ -10,10 +10,10 @@ import Text from './Text';
  * `right` holds `IconButton`s of the bar variant, and `children` go below the
  * title row, within the gutters.
  */
-const AppBar = ({ title, onBack, right, children }) => {
+const AppBar = ({ title, onBack, right, style, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
+    <View style={[styles.bar, { paddingTop: insets.top }, style]}>
       {Boolean(title || onBack || right) && (
         <View style={[styles.row, onBack && styles.rowWithBack]}>
           {onBack && (

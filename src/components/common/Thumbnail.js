@@ -1,7 +1,7 @@
 import Gem from 'lucide-react-native/icons/gem';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants';
+import { useImageFailure } from '../../hooks/useImageFailure';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { usePlatform } from '../../hooks/usePlatform';
 import Icon from './Icon';
@@ -20,8 +20,7 @@ const Thumbnail = ({
 }) => {
   const { CachedImage } = usePlatform();
   const uri = useMediaUrl()(url);
-  // Not a boolean: a recycled list item keeps its state for the next `url`.
-  const [failedUri, setFailedUri] = useState(null);
+  const [hasFailed, reportFailure] = useImageFailure(uri);
 
   return (
     <View
@@ -32,13 +31,13 @@ const Thumbnail = ({
         style,
       ]}
     >
-      {uri && uri !== failedUri ? (
+      {uri && !hasFailed ? (
         <CachedImage
           key={uri}
           uri={uri}
           resizeMode={resizeMode}
           accessibilityLabel={accessibilityLabel}
-          onError={() => setFailedUri(uri)}
+          onError={reportFailure}
           style={styles.image}
         />
       ) : (

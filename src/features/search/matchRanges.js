@@ -14,7 +14,7 @@ const measurePrefix = (text, keyLength) => {
 };
 
 /** Returns the `[start, end]` range of `searchText` in `designNo`, ignoring separators. */
-export const findDesignNoRanges = (designNo, searchText) => {
+const findDesignNoRanges = (designNo, searchText) => {
   const searchKey = getNumberKey(searchText);
   const keyIndex = getNumberKey(designNo).indexOf(searchKey);
   if (searchKey === '' || keyIndex === -1) {
@@ -30,7 +30,7 @@ export const findDesignNoRanges = (designNo, searchText) => {
 };
 
 /** Returns the `[start, end]` range of each word prefix of `name` that is a term of `searchText`. */
-export const findNameRanges = (name, searchText) => {
+const findNameRanges = (name, searchText) => {
   const terms = getTerms(searchText);
   return findWords(name).flatMap(({ word, index }) => {
     const longestTerm = maxBy(
@@ -41,4 +41,16 @@ export const findNameRanges = (name, searchText) => {
       ? [[index, index + measurePrefix(word, longestTerm.length)]]
       : [];
   });
+};
+
+/**
+ * Returns the ranges to highlight in a design's `designNo` and `name`. A match
+ * of the number leaves the name plain, as "r-10" does not mean the R of "Ring".
+ */
+export const findMatchRanges = ({ designNo, name }, searchText) => {
+  const designNoRanges = findDesignNoRanges(designNo, searchText);
+  return {
+    designNo: designNoRanges,
+    name: designNoRanges.length > 0 ? [] : findNameRanges(name, searchText),
+  };
 };

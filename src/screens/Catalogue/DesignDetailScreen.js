@@ -47,7 +47,9 @@ const DesignDetailScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      header={<View style={[styles.statusBar, { height: insets.top }]} />}
+      header={
+        <View style={[design && styles.statusBar, { height: insets.top }]} />
+      }
       statusBarStyle="dark-content"
       footer={design && <DesignActionBar design={design} />}
       style={styles.screen}

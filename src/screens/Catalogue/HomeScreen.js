@@ -7,6 +7,7 @@ import CollectionTile, {
 import DesignCarousel from '../../components/catalogue/DesignCarousel';
 import HomeHeader from '../../components/catalogue/HomeHeader';
 import TileSkeletons from '../../components/catalogue/TileSkeletons';
+import SubmissionNotice from '../../components/checkout/SubmissionNotice';
 import {
   EmptyState,
   InlineMessage,
@@ -19,6 +20,7 @@ import {
 import Screen from '../../components/layout/Screen';
 import { spacing } from '../../constants';
 import { useHomeQuery } from '../../features/catalogue/useHomeQuery';
+import { useThumbnailPreload } from '../../features/catalogue/useThumbnailPreload';
 
 const HomeSkeleton = () => (
   <View style={styles.skeleton}>
@@ -32,10 +34,13 @@ const HomeSkeleton = () => (
 const HomeScreen = ({ navigation }) => {
   const query = useHomeQuery();
   const { hasDesigns, newArrivals, collections } = query.data ?? {};
+  useThumbnailPreload(newArrivals);
+  useThumbnailPreload(collections);
   const openCollection = params => navigation.navigate('Collection', params);
 
   const sections = hasDesigns && (
     <View style={styles.sections}>
+      <SubmissionNotice />
       <RefreshError error={query.error} onRetry={query.refetch} />
       {newArrivals.length > 0 && (
         <View>

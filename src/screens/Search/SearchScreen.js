@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { AppBar, SearchField } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import SearchResults from '../../components/search/SearchResults';
 import SearchStart from '../../components/search/SearchStart';
+import { spacing } from '../../constants';
 import { useRecentSearches } from '../../features/search/useRecentSearches';
 import { useSearchText } from '../../features/search/useSearchText';
 
@@ -29,7 +31,13 @@ const SearchScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      header={<AppBar title={searchField} onBack={() => navigation.goBack()} />}
+      header={
+        <AppBar
+          title={searchField}
+          onBack={() => navigation.goBack()}
+          style={styles.bar}
+        />
+      }
     >
       {searchText ? (
         <SearchResults
@@ -46,5 +54,9 @@ const SearchScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.sm },
+});
 
 export default SearchScreen;

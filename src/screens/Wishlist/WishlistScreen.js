@@ -17,7 +17,6 @@ import Screen from '../../components/layout/Screen';
 import SyncNotices from '../../components/layout/SyncNotices';
 import MoveAllButton from '../../components/wishlist/MoveAllButton';
 import { spacing } from '../../constants';
-import { useThumbnailPreload } from '../../features/catalogue/useThumbnailPreload';
 import { useQueueRefresh } from '../../features/sync/useQueueRefresh';
 import {
   selectIsWishlistLoaded,
@@ -33,7 +32,6 @@ const WishlistScreen = ({ navigation }) => {
   const designs = useSelector(selectWishlistDesigns);
   const isLoaded = useSelector(selectIsWishlistLoaded);
   const { error, refetch, refresh, isRefreshing } = useQueueRefresh('wishlist');
-  useThumbnailPreload(designs);
   const inactiveDesigns = designs.filter(design => !design.active);
   const hasDesigns = designs.length > 0;
 

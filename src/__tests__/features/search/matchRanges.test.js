@@ -1,10 +1,9 @@
-import {
-  findDesignNoRanges,
-  findNameRanges,
-} from '../../../features/search/matchRanges';
+import { findMatchRanges } from '../../../features/search/matchRanges';
 
-const sliceRanges = (text, ranges) =>
-  ranges.map(([start, end]) => text.slice(start, end));
+const findMatches = (design, field, searchText) =>
+  findMatchRanges({ designNo: 'X-1', name: '', ...design }, searchText)[
+    field
+  ].map(([start, end]) => design[field].slice(start, end));
 
 test.each([
   ['R-101', 'r10', ['R-10']],
@@ -14,9 +13,7 @@ test.each([
   ['R-101', 'r102', []],
   ['R-101', '-', []],
 ])('number %s searched as "%s" highlights %j', (designNo, text, expected) => {
-  expect(sliceRanges(designNo, findDesignNoRanges(designNo, text))).toEqual(
-    expected,
-  );
+  expect(findMatches({ designNo }, 'designNo', text)).toEqual(expected);
 });
 
 test.each([
@@ -27,5 +24,11 @@ test.each([
   ['Six-Prong (5g)', 'prong 5', ['Prong', '5']],
   ['Earring', 'ring', []],
 ])('name %s searched as "%s" highlights %j', (name, text, expected) => {
-  expect(sliceRanges(name, findNameRanges(name, text))).toEqual(expected);
+  expect(findMatches({ name }, 'name', text)).toEqual(expected);
+});
+
+test('a match of the number leaves the name plain', () => {
+  const design = { designNo: 'R-101', name: 'Ruby Ring' };
+
+  expect(findMatches(design, 'name', 'r-10')).toEqual([]);
 });

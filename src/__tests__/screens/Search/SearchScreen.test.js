@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  ConnectionError,
   createDesign,
   createFakeServer,
+  dropRequests,
   press,
   renderApp,
   setIsOnline,
@@ -103,10 +103,7 @@ test.each([
   ['offline', () => setIsOnline(false)],
   [
     'when the server cannot be reached',
-    server =>
-      server.on('GET /designs', () => {
-        throw new ConnectionError();
-      }),
+    server => dropRequests(server, 'GET /designs'),
   ],
 ])('%s, searches the stored designs and says so', async (name, disconnect) => {
   const { server } = await openSearch();

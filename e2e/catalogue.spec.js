@@ -6,6 +6,7 @@ import {
   openCollection,
   openSearch,
   openTab,
+  restartApp,
   scrollIntoView,
   typeSearch,
 } from './cataloguePages';
@@ -103,7 +104,7 @@ test('Home shows after a restart before the server answers', async ({
   await expect(page.getByText('Bridal Heritage')).toBeVisible();
   await holdRequests(page, 'GET /*');
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText('Bridal Heritage')).toBeVisible();
   await expect(page.getByTestId('rates-strip')).toContainText('₹6,000');
@@ -122,7 +123,7 @@ test('a cold start offline shows Home, the wishlist and viewed designs with thei
   await expect(page.locator('[data-image-loading="true"]')).toHaveCount(0);
 
   await goOffline(page);
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByText('Bridal Heritage')).toBeVisible();
@@ -151,7 +152,7 @@ test('a heart pressed offline survives a restart and syncs on reconnect', async 
   await getButton(page, 'Save R-101 to wishlist').click();
   await expect(page.getByText('1 change will sync').last()).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Wishlist');
   await expect(getDesign(page, 'R-101')).toBeVisible();
   await goOnline(page);

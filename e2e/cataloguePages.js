@@ -1,7 +1,7 @@
+import { getButton } from './cartPages';
 import { expect } from './support';
 
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+export { getButton };
 
 /** The tile or row that opens the design `designNo`. */
 export const getDesign = (page, designNo) =>
@@ -35,3 +35,15 @@ export const scrollIntoView = (page, locator) =>
     await page.mouse.wheel(0, 700);
     await expect(locator).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
+
+const readStorage = async page =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+/** Reloads once the app's queued writes have reached storage. */
+export const restartApp = async page => {
+  await expect(async () => {
+    const storageBefore = await readStorage(page);
+    expect(await readStorage(page)).toBe(storageBefore);
+  }).toPass();
+  await page.reload();
+};

@@ -6,6 +6,7 @@ import {
   openCollection,
   openSearch,
   openTab,
+  restartApp,
   scrollIntoView,
   typeSearch,
 } from '../cataloguePages';
@@ -50,12 +51,12 @@ test('Home', async ({ buyerApi, openPhone }) => {
   await capture(page, 'home-rates');
 
   await failRequests(page, 'GET /collections');
-  await page.reload();
+  await restartApp(page);
   await waitForText(page, 'Retry');
   await capture(page, 'home-refresh-error');
 
   await goOffline(page);
-  await page.reload();
+  await restartApp(page);
   await waitForText(page, "You're offline");
   await capture(page, 'home-offline');
 });
@@ -66,14 +67,14 @@ test('Home without data', async ({ page }) => {
   await capture(page, 'home-loading');
 
   const stopFailing = await failRequests(page, 'GET /collections');
-  await page.reload();
+  await restartApp(page);
   await waitForText(page, 'Could not load this');
   await capture(page, 'home-error');
 
   stopFailing();
   await releaseRequests();
   await stubRequests(page, 'GET /designs', { items: [], nextCursor: null });
-  await page.reload();
+  await restartApp(page);
   await waitForText(page, 'Catalogue is being prepared');
   await capture(page, 'home-empty');
 });
@@ -207,7 +208,7 @@ test('Wishlist without designs', async ({ page }) => {
   await capture(page, 'wishlist-loading');
 
   const stopFailing = await failRequests(page, 'GET /wishlist');
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Wishlist');
   await waitForText(page, 'Could not load this');
   await capture(page, 'wishlist-error');

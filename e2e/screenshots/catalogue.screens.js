@@ -2,12 +2,10 @@ import {
   chooseOption,
   getButton,
   getDesign,
-  getDesigns,
   openCollection,
   openSearch,
   openTab,
   restartApp,
-  scrollIntoView,
   typeSearch,
 } from '../cataloguePages';
 import {
@@ -103,7 +101,7 @@ test('Collection', async ({ adminApi, buyerApi, openPhone }) => {
   await capture(page, 'collection-no-match');
 });
 
-test('Collection without a server', async ({ buyerPage: page }) => {
+test('Collection without a server', async ({ buyerApi, buyerPage: page }) => {
   await waitForText(page, 'Bridal Heritage');
   const stopFailing = await failRequests(page, 'GET /designs');
   await getButton(page, 'All designs').click();
@@ -111,13 +109,17 @@ test('Collection without a server', async ({ buyerPage: page }) => {
   await capture(page, 'collection-error');
 
   stopFailing();
+  const shortPage = await buyerApi.get('/designs?limit=2');
+  await page.route(/\/api\/designs\?/, route =>
+    route.request().url().includes('cursor=')
+      ? route.abort()
+      : route.fulfill({ json: shortPage }),
+  );
   await getButton(page, 'Retry').click();
-  await expect(getDesigns(page).first()).toBeVisible();
-  await failRequests(page, 'GET /designs');
-  const pageError = page.getByText('Could not load more designs.');
-  await scrollIntoView(page, pageError);
+  await waitForText(page, 'Could not load more designs.');
   await capture(page, 'collection-page-error');
 
+  await page.unrouteAll();
   await goOffline(page);
   await chooseOption(page, 'Purity', '22K');
   await waitForText(page, 'saved on this phone');

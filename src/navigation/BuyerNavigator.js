@@ -1,7 +1,10 @@
+import { useSelector } from 'react-redux';
 import CartSheetProvider from '../components/cart/CartSheetProvider';
+import { useThumbnailPreload } from '../features/catalogue/useThumbnailPreload';
 import { useSubmissionRecovery } from '../features/checkout/useSubmissionRecovery';
 import { useNoticeToast } from '../features/sync/useNoticeToast';
 import { useQueueSync } from '../features/sync/useQueueSync';
+import { selectWishlistDesigns } from '../features/wishlist/wishlistSlice';
 import DeleteAccountScreen from '../screens/Account/DeleteAccountScreen';
 import OrderPlacedScreen from '../screens/Cart/OrderPlacedScreen';
 import ReviewOrderScreen from '../screens/Cart/ReviewOrderScreen';
@@ -41,6 +44,8 @@ const BuyerEffects = () => {
   useQueueSync('cart');
   useQueueSync('wishlist');
   useNoticeToast();
+  // The wishlist shows offline even if its tab was never opened online.
+  useThumbnailPreload(useSelector(selectWishlistDesigns));
   return null;
 };
 

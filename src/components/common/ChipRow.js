@@ -5,7 +5,13 @@ import { spacing } from '../../constants';
  * Lays out `Chip`s. By default they scroll from edge to edge and bring their
  * own gutters; with `isWrapped` they wrap inside the parent.
  */
-const ChipRow = ({ isWrapped = false, style, children, ...viewProps }) =>
+const ChipRow = ({
+  isWrapped = false,
+  scrollViewRef,
+  style,
+  children,
+  ...viewProps
+}) =>
   isWrapped ? (
     <View style={[styles.wrapped, style]} {...viewProps}>
       {children}
@@ -13,6 +19,7 @@ const ChipRow = ({ isWrapped = false, style, children, ...viewProps }) =>
   ) : (
     <View style={style} {...viewProps}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -48,14 +48,14 @@ const SearchStart = ({ recentSearches, onSelect, onClear }) => {
         <ListRow
           icon={Camera}
           title="Search by photo"
-          subtitle="Find the designs closest to a picture"
+          subtitle="The closest designs to a picture"
           onPress={() => navigate('PhotoSearch')}
         />
         <Divider />
         <ListRow
           icon={ScanLine}
           title="Scan a design code"
-          subtitle="Read the QR code or barcode on a tag"
+          subtitle="The QR code or barcode on a tag"
           onPress={() => navigate('Scanner')}
         />
       </Card>

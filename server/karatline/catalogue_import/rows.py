@@ -75,7 +75,7 @@ def parse_file(content: bytes) -> DesignTable:
 
 
 def has_content(cells: Sequence[Cell]) -> bool:
-    return any(not isinstance(cell, str) or cell.strip() for cell in cells if cell != "")
+    return any(not isinstance(cell, str) or cell.strip() for cell in set(cells))
 
 
 def find_header(numbered_rows: NumberedRows) -> Header:

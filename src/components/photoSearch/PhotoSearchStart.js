@@ -15,7 +15,7 @@ const PhotoSearchStart = () => (
         Find a design from a photo
       </Text>
       <Text variant="small" color={colors.textSecondary} align="center">
-        Your photo is used for this search only and is not kept.
+        Your photo is compared, never stored.
       </Text>
     </View>
     <Card padding="horizontal">

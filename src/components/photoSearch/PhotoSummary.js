@@ -10,7 +10,7 @@ const describeSearch = ({ matches, error }) => {
     return 'Not searched yet';
   }
   if (!matches) {
-    return 'Searching the catalogue…';
+    return 'Searching…';
   }
   return matches.length > 0
     ? formatCount(matches.length, 'similar design')

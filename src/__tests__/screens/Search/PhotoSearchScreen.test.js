@@ -83,7 +83,7 @@ test('a search shows its progress, then that nothing is close', async () => {
   const answerSearch = holdSearches(server);
 
   await press('Take photo');
-  expect(screen.getByText('Searching the catalogue…')).toBeVisible();
+  expect(screen.getByText('Searching…')).toBeVisible();
   await answerSearch([]);
 
   expect(screen.getByText('No close matches')).toBeVisible();

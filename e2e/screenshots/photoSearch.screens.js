@@ -1,0 +1,99 @@
+import { getButton } from '../cataloguePages';
+import {
+  choosePhoto,
+  createPhotoOfPrint,
+  createUnrelatedPhoto,
+  getSampleImagePath,
+  indexDesigns,
+  openPhotoSearch,
+} from '../photoSearchPages';
+import {
+  capture,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  setPermission,
+  test,
+} from '../support';
+
+const ENDPOINT = 'POST /search/photo';
+const LARGE_TEXT = { hasLargeText: true };
+const LONG_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';
+
+const captureWithText = async (page, text, name, options) => {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await capture(page, name, options);
+};
+
+test('Photo search', async ({ browser, server, adminApi, buyerPage: page }) => {
+  const { id } = await adminApi.getDesign('E-301');
+  await adminApi.patch(`/designs/${id}`, { name: LONG_NAME });
+  await indexDesigns(server, [
+    'R-106',
+    'R-102',
+    'R-104',
+    'E-301',
+    'B-203',
+    'P-402',
+    'N-501',
+    'C-601',
+  ]);
+  await openPhotoSearch(page);
+  await captureWithText(
+    page,
+    'Find a design from a photo',
+    'start',
+    LARGE_TEXT,
+  );
+
+  const releaseRequests = await holdRequests(page, ENDPOINT);
+  await choosePhoto(page, getSampleImagePath('R-106_2.jpg'));
+  await captureWithText(page, 'Searching…', 'searching');
+
+  await releaseRequests();
+  await captureWithText(page, /% match/, 'matches', LARGE_TEXT);
+
+  await choosePhoto(page, await createUnrelatedPhoto(browser));
+  await captureWithText(page, 'No close matches', 'no-matches');
+});
+
+test('Photo search failures', async ({ browser, buyerPage: page }) => {
+  const photo = await createPhotoOfPrint(browser, 'R-106_1.jpg');
+  await openPhotoSearch(page);
+
+  await failRequests(page, ENDPOINT);
+  await choosePhoto(page, photo);
+  await captureWithText(page, 'Could not search', 'error');
+
+  await failRequests(page, ENDPOINT, { status: 422, code: 'image_invalid' });
+  await getButton(page, 'Retry').click();
+  await captureWithText(page, 'Could not read this photo', 'unreadable');
+
+  await goOffline(page);
+  await choosePhoto(page, photo);
+  await captureWithText(page, 'needs a connection', 'offline-with-photo');
+});
+
+test('Photo search without a connection or permission', async ({
+  buyerPage: page,
+}) => {
+  await openPhotoSearch(page);
+  await setPermission(page, 'camera', 'denied');
+  await getButton(page, 'Take photo').click();
+  await captureWithText(
+    page,
+    'Camera access is off',
+    'camera-denied',
+    LARGE_TEXT,
+  );
+
+  await setPermission(page, 'photos', 'denied');
+  await getButton(page, 'Gallery').click();
+  await captureWithText(page, 'Photo access is off', 'photos-denied');
+
+  await getButton(page, 'Back').click();
+  await goOffline(page);
+  await openPhotoSearch(page);
+  await captureWithText(page, 'needs a connection', 'offline');
+});

@@ -20,6 +20,7 @@ import {
   pressNotification,
   readShareSheet,
   setPermission,
+  signIn,
   test,
   waitForDeviceEvent,
 } from './support';
@@ -28,9 +29,12 @@ const R_101_LINES = [{ designNo: 'R-101', qty: 2 }];
 
 /** Signs in, and waits until the phone is polling from its first cursor. */
 const openPollingPhone = async (openPhone, login) => {
-  const page = await openPhone(login);
-  await page.reload();
-  await page.waitForRequest(/notifications\?since=/);
+  const page = await openPhone();
+  await setPermission(page, 'notifications', 'granted');
+  await Promise.all([
+    page.waitForRequest(/notifications\?since=/),
+    signIn(page, login),
+  ]);
   return page;
 };
 

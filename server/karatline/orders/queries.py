@@ -5,9 +5,11 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Row,
     Select,
+    Uuid,
     any_,
     bindparam,
     func,
@@ -39,13 +41,15 @@ from karatline.pagination import Keyset, PageRequest
 
 MAX_COUNTED_ORDERS = 1000
 ORDER_NO_QUERY = re.compile(r"(?:KL[-\s]*|#)?([0-9]{0,9})", re.IGNORECASE)
-NEWEST_FIRST = Keyset((Order.number, int), is_descending=True)
+# Table columns, because mapped attributes would compile each statement through the ORM.
+ORDERS = Order.metadata.tables["orders"]
+NEWEST_FIRST = Keyset((ORDERS.c.number, int), is_descending=True)
 
 SUMMARY_FIELDS = [name for name in OrderSummary.model_fields if name != "allowed_statuses"]
 DETAIL_FIELDS = dict.fromkeys([*SUMMARY_FIELDS, *BuyerDetails.model_fields, "note"])
-SELECT_SUMMARIES = select(col(Order.number), *(getattr(Order, name) for name in SUMMARY_FIELDS))
-SELECT_ORDER = select(*(getattr(Order, name) for name in DETAIL_FIELDS)).where(
-    col(Order.id) == bindparam("order_id")
+SELECT_SUMMARIES = select(ORDERS.c.number, *(ORDERS.c[name] for name in SUMMARY_FIELDS))
+SELECT_ORDER = select(*(ORDERS.c[name] for name in DETAIL_FIELDS)).where(
+    ORDERS.c.id == bindparam("order_id")
 )
 SELECT_LINES = (
     select(*(getattr(OrderLine, name) for name in OrderLinePublic.model_fields))
@@ -69,7 +73,7 @@ SelectT = TypeVar("SelectT", bound=Select[Any])
 
 
 def restrict_to_visible(statement: SelectT, user: AuthenticatedUser) -> SelectT:
-    return statement if user.role is Role.ADMIN else statement.where(col(Order.user_id) == user.id)
+    return statement if user.role is Role.ADMIN else statement.where(ORDERS.c.user_id == user.id)
 
 
 async def get_order(session: AsyncSession, user: AuthenticatedUser, order_id: UUID) -> OrderPublic:
@@ -94,7 +98,8 @@ async def list_orders(
     if order_filter.idempotency_key is not None:
         # Waits for a placement in flight, so that the app can trust an empty result.
         await lock_buyer(session, user.id)
-    statement = apply_filter(restrict_to_visible(SELECT_SUMMARIES, user), order_filter)
+    conditions = await build_conditions(session, order_filter)
+    statement = restrict_to_visible(SELECT_SUMMARIES, user).where(*conditions)
     result = await execute_statement(session, NEWEST_FIRST.paginate(statement, page))
     rows, next_cursor = NEWEST_FIRST.split_page(result.all(), page)
     return OrderPage(items=[build_order_fields(row, user) for row in rows], next_cursor=next_cursor)
@@ -104,11 +109,14 @@ async def count_orders(
     session: AsyncSession, user: AuthenticatedUser, order_filter: OrderFilter
 ) -> list[OrderStatusCount]:
     """Count each status up to MAX_COUNTED_ORDERS, so the cost does not grow with the history."""
-    matches = apply_filter(
-        restrict_to_visible(select(literal(1)).select_from(Order), user), order_filter
-    ).limit(MAX_COUNTED_ORDERS)
+    conditions = await build_conditions(session, order_filter)
+    matches = (
+        restrict_to_visible(select(ORDERS.c.status), user)
+        .where(*conditions)
+        .limit(MAX_COUNTED_ORDERS)
+    )
     counts = (
-        select(func.count()).select_from(matches.where(col(Order.status) == status).subquery())
+        select(func.count()).select_from(matches.where(ORDERS.c.status == status).subquery())
         for status in OrderStatus
     )
     statement = select(*(count.scalar_subquery() for count in counts))
@@ -123,31 +131,32 @@ def build_order_fields(row: Row[Any], user: AuthenticatedUser) -> dict[str, Any]
     return row._asdict() | {"allowed_statuses": get_allowed_statuses(user.role, row.status)}
 
 
-def apply_filter(statement: SelectT, order_filter: OrderFilter) -> SelectT:
-    if order_filter.buyer_id is not None:
-        statement = statement.where(col(Order.user_id) == order_filter.buyer_id)
-    if order_filter.status is not None:
-        statement = statement.where(col(Order.status) == order_filter.status)
-    if order_filter.idempotency_key is not None:
-        statement = statement.where(col(Order.idempotency_key) == order_filter.idempotency_key)
+async def build_conditions(
+    session: AsyncSession, order_filter: OrderFilter
+) -> list[ColumnElement[bool]]:
+    value_by_column = {
+        ORDERS.c.user_id: order_filter.buyer_id,
+        ORDERS.c.status: order_filter.status,
+        ORDERS.c.idempotency_key: order_filter.idempotency_key,
+    }
+    conditions = [column == value for column, value in value_by_column.items() if value is not None]
     if order_filter.query:
-        statement = statement.where(build_search_condition(order_filter.query))
-    return statement
+        conditions.append(await build_search_condition(session, order_filter.query))
+    return conditions
 
 
-def build_search_condition(query: str) -> ColumnElement[bool]:
+async def build_search_condition(session: AsyncSession, query: str) -> ColumnElement[bool]:
     """Match a buyer's current name, an order's number ("42"), or the start of it ("KL-000")."""
-    buyer_ids = select(col(User.id)).where(
-        or_(
-            col(User.business_name).icontains(query, autoescape=True),
-            col(User.contact_name).icontains(query, autoescape=True),
-        )
+    # With a subquery the planner cannot tell a rare name from a common one, and scans all orders.
+    select_buyer_ids = select(col(User.id)).where(
+        col(User.business_name).icontains(query, autoescape=True)
+        | col(User.contact_name).icontains(query, autoescape=True)
     )
-    # Unlike IN (subquery), an array can be combined with the other indexes of the OR.
-    conditions = [col(Order.user_id) == any_(func.array(buyer_ids.scalar_subquery()))]
+    buyer_ids = (await execute_statement(session, select_buyer_ids)).scalars().all()
+    conditions = [ORDERS.c.user_id == any_(literal(buyer_ids, ARRAY(Uuid)))]
     if match := ORDER_NO_QUERY.fullmatch(query):
         digits = match[1]
-        conditions.append(col(Order.order_no).like(f"{ORDER_NO_PREFIX}{digits}%"))
+        conditions.append(ORDERS.c.order_no.like(f"{ORDER_NO_PREFIX}{digits}%"))
         if digits:
-            conditions.append(col(Order.number) == int(digits))
+            conditions.append(ORDERS.c.number == int(digits))
     return or_(*conditions)

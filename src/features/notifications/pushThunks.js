@@ -31,10 +31,10 @@ export const registerForPush = gateway => async (dispatch, getState) => {
   }
   const body = { pushToken: await gateway.register() };
   await dispatch(sendMutation(api.endpoints.updateMe, { body }));
-  dispatch(preferencesChanged({ isPushRegistered: true }));
   if (selectUser(getState()).notificationsEnabled) {
     await gateway.requestPermission();
   }
+  dispatch(preferencesChanged({ isPushRegistered: true }));
 };
 
 const toLocalNotification = notification => {

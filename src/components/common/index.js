@@ -2,6 +2,7 @@ export { default as AppBar } from './AppBar';
 export { default as BottomSheet } from './BottomSheet';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
+export { default as CardRow } from './CardRow';
 export { default as Chip } from './Chip';
 export { default as ChipRow } from './ChipRow';
 export { default as CountBadge } from './CountBadge';

@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../constants';
-import { Button, Chip, ChipRow, Divider } from '../common';
+import { spacing } from '../../constants';
+import { Button, CardRow, Chip, ChipRow } from '../common';
 import EntrySummary, { ENTRY_IMAGE_SIZE } from './EntrySummary';
 
 /** One row of the virtualised card of lines, with the answers that it offers. */
 const EntryRow = ({ row, isFirst, isLast, onEdit, onReplace, onSearch }) => {
   const choices = row.question?.choices ?? [];
   return (
-    <View
-      testID="quick-order-row"
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-    >
-      {!isFirst && <Divider />}
+    <CardRow isFirst={isFirst} isLast={isLast}>
       <View style={styles.content}>
         <View style={styles.heading}>
           <EntrySummary row={row} onPress={onEdit} />
@@ -33,28 +29,11 @@ const EntryRow = ({ row, isFirst, isLast, onEdit, onReplace, onSearch }) => {
           </ChipRow>
         )}
       </View>
-    </View>
+    </CardRow>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: sizes.cardPadding,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
   content: { gap: spacing.xs, paddingVertical: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   choices: { marginLeft: ENTRY_IMAGE_SIZE + spacing.md },

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import pick from 'lodash/pick';
 import sample from 'lodash/sample';
 import times from 'lodash/times';
+import { groupLinesByDesign } from '../cart/cartSelectors';
 import { calculateTotals } from '../pricing/pricing';
 
 // Crockford's base 32 has no letters that are misread as digits.
@@ -52,9 +53,9 @@ export const createQuotation = ({
   markupPercent,
 }) => {
   const createdAt = new Date();
-  const snapshot = cart.lines.map(line =>
-    createSnapshotLine(line, markupPercent),
-  );
+  const snapshot = Object.values(groupLinesByDesign(cart.lines))
+    .flat()
+    .map(line => createSnapshotLine(line, markupPercent));
   return {
     quoteNo: createQuoteNo(createdAt),
     userId,

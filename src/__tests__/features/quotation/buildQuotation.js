@@ -7,6 +7,7 @@ const DESIGN = {
   purity: '22K',
   grossWeight: 4,
   netWeight: 4,
+  sizes: ['12', '14'],
   makingCharge: 500,
   makingType: 'perGram',
   thumbnailUrl: '/media/r-101.jpg',
@@ -19,7 +20,7 @@ const BUYER = {
   email: 'nirav@example.com',
 };
 
-/** Quotes `lines` of `{qty, ...design fields}`, which default to one R-101. */
+/** Quotes `lines` of `{qty, size, ...design fields}`, which default to one R-101. */
 export const buildQuotation = ({
   lines = [{}],
   rate = 6000,
@@ -29,10 +30,17 @@ export const buildQuotation = ({
     { purity: '22K', ratePerGram: rate },
     { purity: '18K', ratePerGram: 4900 },
   ];
-  const cartLines = lines.map(({ qty = 1, ...fields }) => {
+  const cartLines = lines.map(({ qty = 1, size = '14', ...fields }) => {
     const design = { ...DESIGN, ...fields };
     const { lineAmount } = priceDesign(design, qty, rates);
-    return { design, qty, size: '14', remark: 'Urgent', lineAmount };
+    return {
+      designId: design.designNo,
+      design,
+      qty,
+      size,
+      remark: 'Urgent',
+      lineAmount,
+    };
   });
   return createQuotation({
     cart: { lines: cartLines, rates, buyer: BUYER, currency: 'INR' },

@@ -38,6 +38,18 @@ test('the total is the sum of the marked-up lines', () => {
   expect(totals.totalAmount).toBe(27440.73);
 });
 
+test('the sizes of a design are listed together, in order', () => {
+  const { snapshot } = buildQuotation({
+    lines: [{ size: '14' }, { designNo: 'R-102' }, { size: '12' }],
+  });
+
+  expect(snapshot.map(line => `${line.designNo} ${line.size}`)).toEqual([
+    'R-101 12',
+    'R-101 14',
+    'R-102 14',
+  ]);
+});
+
 test('only the rates in use are recorded, without the markup', () => {
   expect(buildQuotation({ markupPercent: 10 }).rates).toEqual([
     { purity: '22K', ratePerGram: 6000 },

@@ -1,8 +1,10 @@
+import without from 'lodash/without';
 import { createTaskQueue } from '../utils/createTaskQueue';
 
 export const STORAGE_FORMAT_VERSION = 1;
 
 const MANIFEST_KEY = 'manifest';
+const SIGN_OUT_REASON_KEY = 'signOutReason';
 
 /** Maps `{cart: {lines}}` to `{'<accountId>/cart/lines': lines}`. */
 const toRecords = (accountId, state) =>
@@ -77,11 +79,15 @@ export const createAccountStorage = storage => {
   const clearAccount = async () => {
     accountId = null;
     savedRecords = {};
-    await storage.clear();
+    await storage.removeMany(
+      without(await storage.getAllKeys(), SIGN_OUT_REASON_KEY),
+    );
   };
 
   const openAccount = async newAccountId => {
-    await clearAccount();
+    accountId = null;
+    savedRecords = {};
+    await storage.clear();
     await storage.setItem(
       MANIFEST_KEY,
       JSON.stringify({
@@ -100,5 +106,9 @@ export const createAccountStorage = storage => {
       enqueue(() => saveState(stateAccountId, state)),
     openAccount: newAccountId => enqueue(() => openAccount(newAccountId)),
     clearAccount: () => enqueue(clearAccount),
+    /** The reason outlives `clearAccount`, until the next `openAccount`. */
+    saveSignOutReason: reason =>
+      enqueue(() => storage.setItem(SIGN_OUT_REASON_KEY, reason)),
+    loadSignOutReason: () => storage.getItem(SIGN_OUT_REASON_KEY),
   };
 };

@@ -1,12 +1,12 @@
 import sumBy from 'lodash/sumBy';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../constants';
+import { colors, spacing } from '../../constants';
 import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
 import { sumDecimals } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { formatCount } from '../../utils/format';
 import LineRemarks, { describeRemarks } from '../cart/LineRemarks';
-import { Text, Thumbnail } from '../common';
+import { CardRow, Text, Thumbnail } from '../common';
 
 const describeQuantities = lines =>
   lines.some(line => line.size === null)
@@ -24,8 +24,8 @@ const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
       : sumDecimals(lines.map(line => line.lineAmount));
 
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
-      <View accessible style={[styles.row, !isFirst && styles.divided]}>
+    <CardRow isFirst={isFirst} isLast={isLast} style={!isLast && styles.joined}>
+      <View accessible style={styles.row}>
         <Thumbnail url={design.thumbnailUrl} size={48} />
         <View style={styles.details}>
           <View style={styles.heading}>
@@ -41,38 +41,19 @@ const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
           <LineRemarks remarks={describeRemarks(lines)} />
         </View>
       </View>
-    </View>
+    </CardRow>
   );
 };
 
 const styles = StyleSheet.create({
-  cell: {
-    // Cancels the list's gap between items.
-    marginBottom: -spacing.md,
-    paddingHorizontal: sizes.cardPadding,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    marginBottom: 0,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  // Cancels the list's gap between items.
+  joined: { marginBottom: -spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  divided: { borderTopWidth: 1, borderTopColor: colors.border },
   details: { flex: 1 },
   heading: {
     flexDirection: 'row',

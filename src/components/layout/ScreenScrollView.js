@@ -13,7 +13,6 @@ const ScreenScrollView = ({
   <ScrollView
     {...useFocusedInputScroll()}
     keyboardShouldPersistTaps="handled"
-    tabIndex={0}
     refreshControl={
       onRefresh && (
         <RefreshControl

@@ -13,6 +13,22 @@ const wipeAccountData = ({ platform, accountStorage }) =>
     platform.notifier.cancelNotifications(),
   ]);
 
+/** Forgets the account on this phone. `reason` is shown on Sign-in. */
+export const endSession =
+  (reason = null) =>
+  (dispatch, getState, extra) => {
+    extra.httpClient.closeSession();
+    dispatch(sessionEnded({ reason }));
+    dispatch(api.util.resetApiState());
+    return extra.taskQueues.session(async () => {
+      // The app may be closed before anybody has read why it signed out.
+      if (reason === 'disabled') {
+        await extra.accountStorage.saveSignOutReason(reason).catch(noop);
+      }
+      await wipeAccountData(extra);
+    });
+  };
+
 /** Resumes the stored session, if there is one, without using the network. */
 export const restoreSession = () => async (dispatch, getState, extra) => {
   const [tokens, storedState] = await Promise.all([
@@ -22,7 +38,7 @@ export const restoreSession = () => async (dispatch, getState, extra) => {
   const user = storedState?.session?.user;
   // The iOS keychain outlives a reinstall, so tokens alone are not a session.
   if (!tokens || !user) {
-    extra.taskQueues.session(() => wipeAccountData(extra));
+    dispatch(endSession(await extra.accountStorage.loadSignOutReason()));
     return;
   }
   extra.httpClient.openSession(tokens);
@@ -45,16 +61,6 @@ export const signIn =
       dispatch(api.util.resetApiState());
       dispatch(sessionStarted({ user }));
     });
-
-/** Forgets the account on this phone. `reason` is shown on Sign-in. */
-export const endSession =
-  (reason = null) =>
-  (dispatch, getState, extra) => {
-    extra.httpClient.closeSession();
-    dispatch(sessionEnded({ reason }));
-    dispatch(api.util.resetApiState());
-    return extra.taskQueues.session(() => wipeAccountData(extra));
-  };
 
 /** Signs out on this phone even when the server cannot be told. */
 export const signOut = () => async dispatch => {

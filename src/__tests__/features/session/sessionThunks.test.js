@@ -2,8 +2,12 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import noop from 'lodash/noop';
 import { selectCartLines } from '../../../features/cart/cartSelectors';
 import { addToCart, prepareCart } from '../../../features/cart/cartThunks';
-import { selectUser } from '../../../features/session/sessionSlice';
 import {
+  selectSignOutReason,
+  selectUser,
+} from '../../../features/session/sessionSlice';
+import {
+  endSession,
   restoreSession,
   signIn,
   signOut,
@@ -127,4 +131,13 @@ test("the next account does not receive the previous account's late response", a
   await jest.advanceTimersByTimeAsync(0);
 
   expect(selectCartLines(phone.store.getState())).toEqual([]);
+});
+
+test('a relaunch still knows that the account was disabled', async () => {
+  const phone = await createTestPhone();
+  await phone.store.dispatch(endSession('disabled'));
+
+  const store = await relaunch(phone.platform);
+
+  expect(selectSignOutReason(store.getState())).toBe('disabled');
 });

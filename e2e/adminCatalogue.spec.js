@@ -155,12 +155,12 @@ test('buyers get the collections in the saved order', async ({
 }) => {
   const [first, second, ...others] = await buyerApi.get('/collections');
   await followHubLink(adminPage, 'Collections');
-  await getButton(adminPage, 'Reorder collections').click();
+  await getButton(adminPage, 'Rearrange collections').click();
   await getButton(adminPage, `Move ${second.name} up`).click();
 
-  await getButton(adminPage, 'Save order').click();
+  await getButton(adminPage, 'Save arrangement').click();
 
-  await expect(adminPage.getByText('Order saved')).toBeVisible();
+  await expect(adminPage.getByText('Collections rearranged')).toBeVisible();
   const collections = await buyerApi.get('/collections');
   expect(collections.map(({ id }) => id)).toEqual(
     [second, first, ...others].map(({ id }) => id),

@@ -123,7 +123,7 @@ test('Collections', async ({ adminApi, adminPage: page }) => {
   await waitForText(page, LONG_NAME);
   await capture(page, 'collections', LARGE_TEXT);
 
-  await getButton(page, 'Reorder collections').click();
+  await getButton(page, 'Rearrange collections').click();
   await getButton(page, `Move ${LONG_NAME} up`).click();
   await capture(page, 'collections-reorder');
   await getButton(page, 'Cancel').click();

@@ -11,13 +11,14 @@ rank of a tier and a keyset position inside it.
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row, Select, Text, bindparam, func, select
+from sqlalchemy import Row, Select, Text, bindparam, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.catalogue.models import Design
-from karatline.catalogue.queries import DesignFilters, build_design_page
+from karatline.catalogue.queries import DESIGNS, DesignFilters, build_design_page
 from karatline.catalogue.schemas import DesignPage
 from karatline.catalogue.search_tiers import (
+    MIN_SUBSTRING_LENGTH,
     SELECT_MATCHES,
     Rank,
     Scan,
@@ -32,7 +33,14 @@ from karatline.pagination import PageRequest, decode_cursor, encode_cursor
 
 MAX_WORD_COUNT = 12
 
-SELECT_WORDS = select(func.split_search_words(bindparam("query", type_=Text)))
+QUERY = bindparam("query", type_=Text)
+QUERY_KEY = func.make_search_key(QUERY, type_=Text)
+# The second column spares a search by name the two statements of the number tiers.
+ANALYZE_QUERY = select(
+    func.split_search_words(QUERY),
+    (func.length(QUERY_KEY) < MIN_SUBSTRING_LENGTH)
+    | exists().where(DESIGNS.c.search_key.contains(QUERY_KEY)),
+)
 
 
 async def search_designs(
@@ -41,10 +49,13 @@ async def search_designs(
     rank, tier_cursor = decode_cursor(page.cursor, int, str) if page.cursor else (0, "")
     if rank > max(Rank):
         raise InvalidFieldsError({"cursor": "Not a cursor of this list"})
-    result = await execute_statement(session, SELECT_WORDS, {"query": query})
-    words = result.scalar_one()[:MAX_WORD_COUNT]
+    result = await execute_statement(session, ANALYZE_QUERY, {"query": query})
+    all_words, may_match_number = result.one()
+    words = all_words[:MAX_WORD_COUNT]
     if not words:
         return build_design_page([], None)
+    if not (may_match_number or page.cursor):
+        rank = Rank.NAME
 
     statement = SELECT_MATCHES.where(*filters.build_conditions(Design))
     tier_page = PageRequest(tier_cursor, page.limit)

@@ -167,3 +167,14 @@ async def test_later_tiers_are_not_read_once_the_page_is_full(
         await buyer.client.get("/designs", params={"q": "r-1"})
 
     assert len(statements) == 3
+
+
+async def test_search_by_name_skips_the_number_tiers(
+    buyer: SignedInUser, database: Database, record_queries: RecordQueries
+) -> None:
+    await insert_design(database)
+
+    with record_queries() as statements:
+        await buyer.client.get("/designs", params={"q": "court"})
+
+    assert len(statements) == 4

@@ -27,7 +27,11 @@ const CoverField = ({ control }) => {
   return (
     <PhotoField
       label="Cover"
-      hint="Optional. Buyers see it on their Home screen."
+      hint={
+        field.value
+          ? 'Tap the cover to remove it, then add another.'
+          : 'Optional. Buyers see it on their Home screen.'
+      }
       error={fieldState.error?.message}
       maxCount={1}
       urls={field.value ? [field.value] : []}

@@ -4,8 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants';
-import { usePhotoPicker } from '../../features/catalogueAdmin/usePhotoPicker';
+import { MAX_PHOTO_DIMENSION } from '../../features/catalogueAdmin/photoRules';
 import { usePhotoUploads } from '../../features/catalogueAdmin/usePhotoUploads';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePlatform } from '../../hooks/usePlatform';
 import { getErrorMessage } from '../../utils/errors';
 import { formatCount } from '../../utils/format';
@@ -25,6 +26,11 @@ const SOURCE_OPTIONS = [
   { value: 'gallery', label: 'Choose from gallery', icon: Images },
 ];
 
+const DENIAL_MESSAGES = {
+  camera: 'Allow camera access to photograph your jewellery.',
+  gallery: 'Allow photo access to choose pictures from this phone.',
+};
+
 const UPLOAD_ERROR_MESSAGES = {
   image_invalid: 'Use a JPEG, PNG, WebP or HEIC picture.',
   image_too_large: 'Use a picture of at most 60 megapixels.',
@@ -39,9 +45,10 @@ const describeFailures = failedPhotos =>
 const PhotoField = ({ label, hint, error, maxCount, urls, onChange }) => {
   const { openSettings } = usePlatform();
   const uploads = usePhotoUploads(urls, onChange);
-  const { pickPhotos, problem } = usePhotoPicker({
+  const { pickPhotos, deniedSource } = usePhotoPicker({
+    maxDimension: MAX_PHOTO_DIMENSION,
     limit: maxCount - urls.length,
-    onPicked: uploads.addFiles,
+    onPick: uploads.addFiles,
   });
   const [openSheet, setOpenSheet] = useState(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -59,7 +66,7 @@ const PhotoField = ({ label, hint, error, maxCount, urls, onChange }) => {
     <Field
       label={label}
       hint={hint}
-      error={error}
+      error={failedPhotos.length === 0 && error}
       accessory={
         !isSingle && (
           <Text variant="caption">{`${urls.length}/${maxCount}`}</Text>
@@ -103,12 +110,12 @@ const PhotoField = ({ label, hint, error, maxCount, urls, onChange }) => {
           onAction={() => failedPhotos.forEach(uploads.retryPhoto)}
         />
       )}
-      {problem && (
+      {deniedSource && (
         <InlineMessage
           tone="warning"
-          message={problem.message}
+          message={DENIAL_MESSAGES[deniedSource]}
           actionLabel="Open Settings"
-          onAction={problem.isDenied ? () => openSettings() : undefined}
+          onAction={() => openSettings()}
         />
       )}
       <OptionSheet

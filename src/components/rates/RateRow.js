@@ -11,7 +11,7 @@ import { Icon, Text, Touchable } from '../common';
 const RateRow = ({ purity, rate, disabled, onPress }) => {
   const formatAmount = useAmountFormatter();
   const amount = rate ? formatAmount(rate.ratePerGram) : 'Set rate';
-  const age = rate ? formatRelativeTime(rate.updatedAt) : 'Cannot be ordered';
+  const age = rate ? formatRelativeTime(rate.updatedAt) : 'No rate yet';
   const isCurrent = rate && isToday(new Date(rate.updatedAt));
 
   return (

@@ -9,7 +9,7 @@ import { InlineMessage, ListRow, OptionSheet, RowGroup } from '../common';
 
 const describeSupplier = ({ name, phone, currency }) =>
   name
-    ? [name, phone, currency].filter(Boolean).join(' · ')
+    ? [`${name} · ${currency}`, phone].filter(Boolean).join('\n')
     : 'Add your name, phone and currency';
 
 const SupplierRows = ({ supplier }) => {

@@ -23,7 +23,7 @@ import { getErrorMessage } from '../../utils/errors';
 
 const ERROR_MESSAGES = {
   collections_changed:
-    'A collection was added meanwhile. Check the order and save again.',
+    'A collection was added meanwhile. Check its position and save again.',
 };
 
 const AdminCollectionsScreen = ({ navigation }) => {
@@ -36,7 +36,7 @@ const AdminCollectionsScreen = ({ navigation }) => {
   const addCollection = () => navigation.navigate('AdminCollectionForm');
   const saveOrder = async () => {
     if (await order.save()) {
-      showToast({ message: 'Order saved' });
+      showToast({ message: 'Collections rearranged' });
     }
   };
 
@@ -56,7 +56,7 @@ const AdminCollectionsScreen = ({ navigation }) => {
   };
 
   const editingParts = {
-    title: 'Reorder collections',
+    title: 'Rearrange',
     right: (
       <Button
         variant="text"
@@ -75,7 +75,7 @@ const AdminCollectionsScreen = ({ navigation }) => {
           />
         )}
         <Button
-          label="Save order"
+          label="Save arrangement"
           isLoading={order.isSaving}
           onPress={saveOrder}
         />
@@ -90,7 +90,7 @@ const AdminCollectionsScreen = ({ navigation }) => {
           <IconButton
             icon={ArrowUpDown}
             variant="bar"
-            accessibilityLabel="Reorder collections"
+            accessibilityLabel="Rearrange collections"
             onPress={order.start}
           />
         )}

@@ -1,9 +1,9 @@
-import { QueryState, Skeleton, Text } from '../../components/common';
+import { QueryState, Text } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import RateHistory from '../../components/rates/RateHistory';
 import RateList from '../../components/rates/RateList';
+import RateListSkeleton from '../../components/rates/RateListSkeleton';
 import SupplierRows from '../../components/rates/SupplierRows';
-import { radii } from '../../constants';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useRefresh } from '../../hooks/useRefresh';
 import { api } from '../../store/api';
@@ -28,14 +28,14 @@ const AdminRatesScreen = () => {
     >
       <QueryState
         query={{ data: rates, error, refetch }}
-        skeleton={<Skeleton height={280} radius={radii.card} />}
+        skeleton={<RateListSkeleton />}
       >
         {() => (
           <>
             <RateList rates={rates} />
             <Text variant="caption">
               A new rate changes every estimate and cart. Orders already placed
-              keep theirs.
+              keep theirs. Buyers can order a purity only once it has a rate.
             </Text>
             {supplier && <SupplierRows supplier={supplier} />}
             {changes && <RateHistory changes={changes} />}

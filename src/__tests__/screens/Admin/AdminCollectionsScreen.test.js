@@ -22,7 +22,7 @@ const getListedNames = () =>
     .map(text => text.props.children);
 
 const moveTempleUp = async () => {
-  await press('Reorder collections');
+  await press('Rearrange collections');
   await press('Move Temple up');
 };
 
@@ -61,13 +61,13 @@ test('a new order is saved', async () => {
   const { server } = await openCollections();
   await moveTempleUp();
 
-  await press('Save order');
+  await press('Save arrangement');
 
   expect(server.collections.map(({ name }) => name)).toEqual([
     'Temple',
     'Bridal',
   ]);
-  expect(screen.queryByRole('button', { name: 'Save order' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Save arrangement' })).toBeNull();
 });
 
 test('Cancel discards the new order', async () => {
@@ -87,11 +87,11 @@ test('a collection added meanwhile joins the end of the draft order', async () =
   const restoreRoute = server.on('PUT /collection-order', () => {
     throw new HttpError(409, 'collections_changed');
   });
-  await press('Save order');
+  await press('Save arrangement');
   expect(screen.getByText(/added meanwhile/)).toBeOnTheScreen();
   restoreRoute();
 
-  await press('Save order');
+  await press('Save arrangement');
 
   expect(server.collections.map(({ name }) => name)).toEqual([
     'Temple',

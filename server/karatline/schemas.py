@@ -67,13 +67,13 @@ Text = Annotated[str, BeforeValidator(clean_text)]
 Number = Annotated[
     Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
 ]
-# Inputs that fit the columns NUMERIC(12, 2) and NUMERIC(9, 3). Responses use the unchecked Number.
+# Inputs that fit the columns NUMERIC(10, 2) and NUMERIC(8, 3). Responses use the unchecked Number.
 # Rounding only removes surplus zeros, of which PostgreSQL accepts a limited count.
 Amount = Annotated[
-    Number, Field(ge=0, lt=10**10, decimal_places=2), AfterValidator(lambda value: round(value, 2))
+    Number, Field(ge=0, le=10**7, decimal_places=2), AfterValidator(lambda value: round(value, 2))
 ]
 Weight = Annotated[
-    Number, Field(gt=0, lt=10**6, decimal_places=3), AfterValidator(lambda value: round(value, 3))
+    Number, Field(gt=0, le=50_000, decimal_places=3), AfterValidator(lambda value: round(value, 3))
 ]
 
 # An input time, bounded so that conversion to UTC and date arithmetic cannot overflow.

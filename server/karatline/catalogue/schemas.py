@@ -9,8 +9,7 @@ from karatline.catalogue.models import Category
 from karatline.media.schemas import MAX_IMAGE_COUNT, ImageUrl
 from karatline.pagination import Page
 from karatline.rates.models import MakingType, Purity
-from karatline.rates.schemas import MAX_PRICE
-from karatline.schemas import OMITTED, Number, PatchSchema, Schema, Text
+from karatline.schemas import OMITTED, Amount, Number, PatchSchema, Schema, Text, Weight
 
 MAX_DESIGN_NO_LENGTH = 40
 MAX_LOOKUP_CODE_COUNT = 500
@@ -38,8 +37,6 @@ DesignNo = Annotated[
     Text, Field(min_length=1, max_length=MAX_DESIGN_NO_LENGTH), AfterValidator(normalize_design_no)
 ]
 DesignName = Annotated[Text, Field(min_length=1, max_length=120)]
-Weight = Annotated[Number, Field(gt=0, le=50_000, decimal_places=3)]
-MakingCharge = Annotated[Number, Field(ge=0, le=MAX_PRICE, decimal_places=2)]
 StoneDetails = Annotated[Text, Field(max_length=500)]
 Size = Annotated[Text, Field(min_length=1, max_length=20)]
 Sizes = Annotated[list[Size], Field(max_length=40), AfterValidator(remove_duplicates)]
@@ -116,7 +113,7 @@ class DesignCreate(Schema):
     gross_weight: Weight
     net_weight: Weight
     stone_details: StoneDetails = ""
-    making_charge: MakingCharge
+    making_charge: Amount
     making_type: MakingType
     sizes: Sizes = Field(default_factory=list)
     image_urls: ImageUrls = Field(default_factory=list)
@@ -140,7 +137,7 @@ class DesignUpdate(PatchSchema):
     gross_weight: Weight = OMITTED
     net_weight: Weight = OMITTED
     stone_details: StoneDetails = OMITTED
-    making_charge: MakingCharge = OMITTED
+    making_charge: Amount = OMITTED
     making_type: MakingType = OMITTED
     sizes: Sizes = OMITTED
     image_urls: ImageUrls = OMITTED

@@ -6,11 +6,9 @@ from pydantic import Field
 
 from karatline.accounts.fields import Name, Phone
 from karatline.rates.models import MakingType, Purity
-from karatline.schemas import OMITTED, Number, PatchSchema, Schema
+from karatline.schemas import OMITTED, Amount, Number, PatchSchema, Schema
 
-MAX_PRICE = 10**7
-
-Rate = Annotated[Number, Field(gt=0, le=MAX_PRICE, decimal_places=2)]
+Rate = Annotated[Amount, Field(gt=0)]
 CurrencyCode = Annotated[str, Field(pattern="^[A-Z]{3}$")]
 
 

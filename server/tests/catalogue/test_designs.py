@@ -74,9 +74,9 @@ async def test_renumbering_to_a_used_number_is_refused(
         ("netWeight", 0),
         ("netWeight", 4.201),
         ("netWeight", 1.0005),
-        ("grossWeight", 1e9),
+        ("grossWeight", 50_001),
         ("makingCharge", -1),
-        ("makingCharge", 1e12),
+        ("makingCharge", 10_000_001),
         ("collectionIds", [str(uuid4())]),
         ("imageUrls", [UNKNOWN_IMAGE_URL]),
         ("imageUrls", [f"/media/{index:032}.jpg" for index in range(9)]),
@@ -90,6 +90,12 @@ async def test_invalid_field_is_named_and_stores_nothing(
     assert response.status_code == 422
     assert list(response.json()["fields"]) == [field_name]
     assert await list_design_numbers(admin.client) == []
+
+
+async def test_surplus_zeros_of_a_number_are_dropped(admin: SignedInUser) -> None:
+    body = DESIGN_BODY | {"makingCharge": "1." + "0" * 20_000}
+
+    assert (await admin.client.post("/designs", json=body)).json()["makingCharge"] == 1
 
 
 async def test_image_of_another_server_is_refused(admin: SignedInUser) -> None:

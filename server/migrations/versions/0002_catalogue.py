@@ -52,6 +52,7 @@ LOCK_FUNCTION = """
     END $$
 """
 
+# Replaces only the outdated rows of collection_designs, and counts those that it replaces.
 # EXECUTE plans the deletion on each call: a plan cached for one design is quadratic for an import.
 INDEX_FUNCTION = """
     CREATE FUNCTION index_designs() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -59,9 +60,15 @@ INDEX_FUNCTION = """
         IF TG_OP = 'UPDATE' THEN
             EXECUTE '
                 WITH removed AS (
-                    DELETE FROM collection_designs
-                    WHERE design_id IN (SELECT id FROM written_designs)
-                    RETURNING collection_id, active
+                    DELETE FROM collection_designs AS c USING written_designs AS w
+                    WHERE c.design_id = w.id AND (
+                        c.collection_id <> ALL (w.collection_ids)
+                        OR (c.created_at, c.net_weight, c.active) <>
+                            (w.created_at, w.net_weight, w.active)
+                        OR (c.category, c.purity, c.is_new_arrival) <>
+                            (w.category, w.purity, w.is_new_arrival)
+                    )
+                    RETURNING c.collection_id, c.active
                 )
                 UPDATE collections SET design_count = design_count - row_count
                 FROM (
@@ -79,6 +86,7 @@ INDEX_FUNCTION = """
             SELECT unnest(collection_ids), id, created_at, net_weight,
                 active, category, purity, is_new_arrival
             FROM written_designs
+            ON CONFLICT DO NOTHING
             RETURNING collection_id, active
         )
         UPDATE collections SET design_count = design_count + row_count

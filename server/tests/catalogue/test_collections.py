@@ -106,6 +106,18 @@ async def test_design_count_excludes_inactive_designs(
     assert await get_design_counts(admin) == {"A": 1}
 
 
+async def test_design_count_survives_an_unrelated_edit(
+    admin: SignedInUser, database: Database
+) -> None:
+    design = await insert_design(
+        database, collection_ids=[(await insert_collection(database, "A")).id]
+    )
+
+    await admin.client.patch(f"/designs/{design.id}", json={"makingCharge": 550})
+
+    assert await get_design_counts(admin) == {"A": 1}
+
+
 async def test_design_count_follows_a_move(admin: SignedInUser, database: Database) -> None:
     source, target = [await insert_collection(database, name) for name in "AB"]
     design = await insert_design(database, collection_ids=[source.id])

@@ -104,6 +104,33 @@ async def test_collection_lists_a_design_by_its_edited_values(
     ) == ["R-101"]
 
 
+@pytest.mark.usefixtures("designs")
+@pytest.mark.parametrize(
+    ("changes", "parameters", "expected"),
+    [
+        ({"name": "Slim Band"}, {}, ["R-3", "B-2", "R-1"]),
+        ({"netWeight": 1}, {"sort": "weightAsc"}, ["B-2", "R-3", "R-1"]),
+        ({"category": "chain"}, {"category": "chain"}, ["B-2"]),
+        ({"purity": "925"}, {"purity": "925"}, ["B-2"]),
+        ({"isNewArrival": False}, {"isNewArrival": True}, ["R-3"]),
+    ],
+)
+async def test_collection_follows_each_edited_column(
+    admin: SignedInUser,
+    collection: Collection,
+    changes: dict[str, Any],
+    parameters: dict[str, Any],
+    expected: list[str],
+) -> None:
+    (design,) = (await admin.client.get("/designs", params={"q": "B-2"})).json()["items"]
+
+    await admin.client.patch(f"/designs/{design['id']}", json=changes)
+
+    assert expected == await list_design_numbers(
+        admin.client, collectionId=collection.id, active=True, **parameters
+    )
+
+
 @pytest.mark.parametrize("query", ["", "r101"])
 async def test_inactive_collection_is_empty_for_buyers(
     admin: SignedInUser, buyer: SignedInUser, database: Database, query: str

@@ -9,6 +9,7 @@ export const colors = {
   actionTint: '#E6F0F1',
 
   goldOnBar: '#D9BC7E',
+  goldOnRaised: '#EDD08F',
   goldBadge: '#D4AF37',
   goldText: '#7F6122',
 

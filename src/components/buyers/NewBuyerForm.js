@@ -14,6 +14,7 @@ import { api, sendMutation } from '../../store/api';
 import { Button, FormFooter, IconBadge, Text } from '../common';
 import Screen from '../layout/Screen';
 import BuyerFields from './BuyerFields';
+import ShareSignInButton from './ShareSignInButton';
 import SignInDetails from './SignInDetails';
 
 /** The screen that creates a buyer and then hands over their sign-in details. */
@@ -42,11 +43,15 @@ const NewBuyerForm = () => {
         scroll
         title="Buyer added"
         footer={
-          <Button
-            variant="outline"
-            label="Done"
-            onPress={() => navigation.goBack()}
-          />
+          <>
+            <ShareSignInButton {...signInDetails} />
+            <Button
+              variant="text"
+              size="small"
+              label="Done"
+              onPress={() => navigation.goBack()}
+            />
+          </>
         }
       >
         <IconBadge icon={Check} tone="success" size={64} style={styles.badge} />

@@ -6,6 +6,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { temporaryPasswordSchema } from '../../features/buyers/buyerForm';
 import { api, sendMutation } from '../../store/api';
 import { BottomSheet, FormFooter, Text } from '../common';
+import ShareSignInButton from './ShareSignInButton';
 import SignInDetails from './SignInDetails';
 import TemporaryPasswordField from './TemporaryPasswordField';
 
@@ -25,10 +26,15 @@ const SheetContent = ({ buyer }) => {
   });
 
   if (savedPassword) {
-    return <SignInDetails buyer={buyer} temporaryPassword={savedPassword} />;
+    return (
+      <View style={styles.content}>
+        <SignInDetails buyer={buyer} temporaryPassword={savedPassword} />
+        <ShareSignInButton buyer={buyer} temporaryPassword={savedPassword} />
+      </View>
+    );
   }
   return (
-    <View style={styles.form}>
+    <View style={styles.content}>
       <Text variant="small" color={colors.textSecondary}>
         {`The current password stops working, and ${buyer.businessName} is signed out on every phone.`}
       </Text>
@@ -49,7 +55,7 @@ const TemporaryPasswordSheet = ({ buyer, isVisible, onClose }) => (
 );
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
+  content: { gap: spacing.md },
 });
 
 export default TemporaryPasswordSheet;

@@ -30,7 +30,7 @@ const OrderCountTiles = ({ orderCounts }) => {
           >
             <Text
               variant="amount"
-              color={isUrgent ? colors.highlight : colors.textOnBar}
+              color={isUrgent ? colors.goldOnRaised : colors.textOnBar}
               numberOfLines={1}
               adjustsFontSizeToFit
             >

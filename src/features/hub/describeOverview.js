@@ -34,13 +34,13 @@ export const listSetupSteps = overview => [
   },
   {
     title: 'Add a design',
-    description: 'Weights, making charge and photos.',
+    description: 'With its weights and photos.',
     routeName: 'AdminDesignForm',
     isDone: overview.designCount > 0,
   },
   {
     title: 'Add a buyer',
-    description: 'Only buyers that you add can sign in.',
+    description: 'Nobody else can sign in.',
     routeName: 'AdminBuyerForm',
     isDone: overview.buyerCount > 0,
   },

@@ -1,5 +1,4 @@
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
@@ -14,6 +13,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { selectUser } from '../../features/session/sessionSlice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateMeMutation } from '../../store/api';
+import { pickChanges } from '../../utils/pickChanges';
 
 const ContactDetailsScreen = ({ navigation }) => {
   const user = useSelector(selectUser);
@@ -28,12 +28,7 @@ const ContactDetailsScreen = ({ navigation }) => {
     schema: contactSchema,
     defaultValues,
     onSubmit: async values => {
-      // Sending only the edits keeps what was changed elsewhere meanwhile.
-      const body = pickBy(
-        values,
-        (value, name) => value !== defaultValues[name],
-      );
-      await updateMe({ body }).unwrap();
+      await updateMe({ body: pickChanges(values, defaultValues) }).unwrap();
       releaseGuard();
       navigation.goBack();
       showToast({ message: 'Contact details saved' });

@@ -38,6 +38,13 @@ const openPollingPhone = async (openPhone, login) => {
   return page;
 };
 
+const openConfirmSheet = async (openPhone, { orderNo }) => {
+  const page = await openPhone(ADMIN);
+  await openOrder(page, orderNo);
+  await getButton(page, 'Confirm order').click();
+  return page;
+};
+
 test.describe('from an empty database', () => {
   test.use({ dataset: 'empty' });
 
@@ -80,9 +87,7 @@ test.describe('from an empty database', () => {
     await openOrder(buyerPage, orderNo);
     await expect(getButton(buyerPage, 'Cancel order')).toBeVisible();
 
-    const adminPage = await openPhone(ADMIN);
-    await openOrder(adminPage, orderNo);
-    await getButton(adminPage, 'Confirm order').click();
+    const adminPage = await openConfirmSheet(openPhone, { orderNo });
     await adminPage.getByLabel('Remark for the buyer').fill('Ready by Friday');
     await submitStatusSheet(adminPage, 'Confirm order');
 
@@ -127,10 +132,12 @@ test('a change made while the phone was offline arrives once after a restart', a
   const order = await buyerApi.placeOrder(R_101_LINES);
   const page = await openPollingPhone(openPhone, BUYER);
   await goOffline(page);
+  await expect(page.getByText("You're offline")).toBeVisible();
   await setStatus(adminApi, order, 'Confirmed');
   await page.reload();
+  await expect(page.getByRole('tablist')).toBeVisible();
 
-  await goOnline(page);
+  await Promise.all([page.waitForRequest(/since=1/), goOnline(page)]);
 
   await waitForDeviceEvent(page, 'notification');
   await page.reload();
@@ -164,10 +171,8 @@ test('an admin whose confirm loses to a cancel is told', async ({
   openPhone,
 }) => {
   const order = await buyerApi.placeOrder(R_101_LINES);
-  const page = await openPhone(ADMIN);
-  await openOrder(page, order.orderNo);
+  const page = await openConfirmSheet(openPhone, order);
   const releaseRequest = await holdRequests(page, 'PATCH /orders/*/status');
-  await getButton(page, 'Confirm order').click();
   await submitStatusSheet(page, 'Confirm order');
 
   await setStatus(buyerApi, order, 'Cancelled');
@@ -187,10 +192,8 @@ test('repeating a confirm whose response was lost does not take the next step', 
   openPhone,
 }) => {
   const order = await buyerApi.placeOrder(R_101_LINES);
-  const page = await openPhone(ADMIN);
-  await openOrder(page, order.orderNo);
+  const page = await openConfirmSheet(openPhone, order);
   const restoreResponses = await dropResponses(page, 'PATCH /orders/*/status');
-  await getButton(page, 'Confirm order').click();
   await submitStatusSheet(page, 'Confirm order');
   await expect(page.getByText('Could not reach the server')).toBeVisible();
   restoreResponses();

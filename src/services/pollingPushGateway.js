@@ -21,7 +21,8 @@ const calculateRetryDelay = failureCount =>
 
 /**
  * Creates the `PushGateway` that long-polls the server's notification feed.
- * `cursorStorage` is `{getCursor(), setCursor(cursor)}`.
+ * `cursorStorage` is `{getCursor(), setCursor(cursor)}`; the next poll waits
+ * until `setCursor` has resolved.
  *
  * @returns {PushGateway}
  */
@@ -40,7 +41,7 @@ export const createPushGateway = ({ httpClient, cursorStorage, notifier }) => {
     if (since) {
       feed.items.forEach(item => callback(item));
     }
-    cursorStorage.setCursor(feed.cursor);
+    await cursorStorage.setCursor(feed.cursor);
   };
 
   return {

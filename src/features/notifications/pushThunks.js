@@ -1,5 +1,7 @@
+import noop from 'lodash/noop';
 import uniqBy from 'lodash/uniqBy';
 import { api, sendMutation } from '../../store/api';
+import { saveState } from '../../store/persistence';
 import {
   preferencesChanged,
   selectPreference,
@@ -19,8 +21,11 @@ export const createAccountGateway =
       notifier: platform.notifier,
       cursorStorage: {
         getCursor: () => selectPreference(getState(), 'notificationCursor'),
-        setCursor: notificationCursor =>
-          dispatch(preferencesChanged({ notificationCursor })),
+        setCursor: notificationCursor => {
+          dispatch(preferencesChanged({ notificationCursor }));
+          // The sync banner reports a failed write, and polling goes on from memory.
+          return dispatch(saveState()).catch(noop);
+        },
       },
     });
 

@@ -11,6 +11,7 @@ import {
   ADMIN,
   BUYER,
   capture,
+  captureLoadStates,
   expect,
   failRequests,
   goOffline,
@@ -162,20 +163,9 @@ test('empty states', async ({ buyerPage: page, adminPage }) => {
   await capture(adminPage, 'admin-list-empty');
 });
 
-const captureLoadingAndError = async (page, name, endpoint, openScreen) => {
-  const restoreRequests = await failRequests(page, endpoint);
-  const releaseRequests = await holdRequests(page, endpoint);
-  await openScreen();
-  await capture(page, `${name}-loading`);
-  await releaseRequests();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await capture(page, `${name}-error`);
-  restoreRequests();
-};
-
 test('loading and error states', async ({ buyerApi, page }) => {
   const { orderNo } = await buyerApi.placeOrder(toLines(['R-101']));
-  await captureLoadingAndError(
+  await captureLoadStates(
     page,
     'notifications',
     'GET /notifications',
@@ -185,11 +175,10 @@ test('loading and error states', async ({ buyerApi, page }) => {
     },
   );
   await getButton(page, 'Back').click();
-  await captureLoadingAndError(page, 'list', 'GET /orders', () =>
+  await captureLoadStates(page, 'list', 'GET /orders', () =>
     openOrdersTab(page),
   );
-  await getButton(page, 'Retry').click();
-  await captureLoadingAndError(page, 'detail', 'GET /orders/*', () =>
+  await captureLoadStates(page, 'detail', 'GET /orders/*', () =>
     openOrder(page, orderNo),
   );
 });

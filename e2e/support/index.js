@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 export { capture } from './capture';
+export { captureLoadStates } from './captureLoadStates';
 export * from './device';
 export * from './fixtures';
 export * from './network';

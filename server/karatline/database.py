@@ -1,7 +1,7 @@
 """The connection pool, the request's transaction and helpers shared by the table models."""
 
 import pkgutil
-from collections.abc import AsyncIterator, Mapping, Sequence
+from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -9,8 +9,20 @@ from importlib import import_module
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, CursorResult, Enum, Executable, MetaData, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    CursorResult,
+    Enum,
+    Executable,
+    FromClause,
+    MetaData,
+    make_url,
+    type_coerce,
+)
 from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy.types import NullType
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +31,11 @@ from karatline.settings import DatabaseSettings
 
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Building a statement and its SQLAlchemy cache key costs more than running most of ours, so a
+# function that builds one for a hot path keeps this many.
+STATEMENT_CACHE_SIZE = 256
+
+Record = dict[str, Any]
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -96,6 +113,28 @@ async def execute_statement(
     """Run `statement` in the session's transaction, without ORM loading or autoflush."""
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+async def fetch_records(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[Record]:
+    """Return the rows as dicts, which pydantic validates over ten times faster than a Row."""
+    result = await execute_statement(session, statement, parameters)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+
+
+def get_response_columns(source: FromClause, names: Iterable[str]) -> list[ColumnElement[Any]]:
+    """Return the columns without SQLAlchemy's conversion of enums and arrays.
+
+    An enum then arrives as a string, which the response schema converts in less time.
+    """
+    return [
+        type_coerce(column, NullType()).label(column.name)
+        if isinstance(column.type, Enum | ARRAY)
+        else column
+        for column in (source.c[name] for name in names)
+    ]
 
 
 def build_enum_type(enum_class: type[StrEnum], name: str) -> Any:

@@ -1,19 +1,21 @@
 """Keyset pagination. A cursor holds the sort key of the last row of the previous page."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AfterValidator, BeforeValidator, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Integer, Select, bindparam, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
 
+from karatline.database import STATEMENT_CACHE_SIZE, Record, fetch_records
 from karatline.errors import InvalidFieldsError
 from karatline.schemas import Schema, Timestamp, reject_unstorable_text
 
@@ -32,7 +34,6 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 }
 
 ItemT = TypeVar("ItemT")
-SelectT = TypeVar("SelectT", bound=Select[Any])
 
 
 class Page(Schema, Generic[ItemT]):
@@ -82,23 +83,46 @@ class Keyset:
     def __init__(self, *keys: tuple[Any, type], is_descending: bool = False) -> None:
         self._columns = [column for column, _ in keys]
         self._value_types = [value_type for _, value_type in keys]
+        self._parameter_names = [f"after_{column.key}" for column in self._columns]
         self._is_descending = is_descending
+        self._get_paged_statement = lru_cache(STATEMENT_CACHE_SIZE)(self._build_paged_statement)
 
-    def paginate(self, statement: SelectT, page: PageRequest) -> SelectT:
-        """Sort and limit `statement`, selecting one extra row to detect a next page."""
+    async def fetch_page(
+        self,
+        session: AsyncSession,
+        statement: Select[Any],
+        page: PageRequest,
+        parameters: Mapping[str, Any] | None = None,
+    ) -> tuple[list[Record], str | None]:
+        """Return the page's rows and the next cursor. `statement` must select the key columns."""
+        return self.split_page(await self.fetch_rows(session, statement, page, parameters), page)
+
+    async def fetch_rows(
+        self,
+        session: AsyncSession,
+        statement: Select[Any],
+        page: PageRequest,
+        parameters: Mapping[str, Any] | None = None,
+    ) -> list[Record]:
+        """Return the page's rows, and one more if a next page exists."""
+        page_parameters = {**(parameters or {}), "row_limit": page.limit + 1}
         if page.cursor:
             values = decode_cursor(page.cursor, *self._value_types)
-            key = tuple_(*self._columns)
-            statement = statement.where(key < values if self._is_descending else key > values)
-        order = [column.desc() if self._is_descending else column for column in self._columns]
-        return statement.order_by(*order).limit(page.limit + 1)
+            page_parameters.update(zip(self._parameter_names, values, strict=True))
+        paged_statement = self._get_paged_statement(statement, bool(page.cursor))
+        return await fetch_records(session, paged_statement, page_parameters)
 
-    def split_page(
-        self, rows: Sequence[ItemT], page: PageRequest
-    ) -> tuple[Sequence[ItemT], str | None]:
-        """Return the page's rows and the next cursor. `rows` must include the key columns."""
+    def split_page(self, rows: list[Record], page: PageRequest) -> tuple[list[Record], str | None]:
         if len(rows) <= page.limit:
             return rows, None
         last_row = rows[page.limit - 1]
-        values = (getattr(last_row, column.key) for column in self._columns)
+        values = (last_row[column.key] for column in self._columns)
         return rows[: page.limit], encode_cursor(*values)
+
+    def _build_paged_statement(self, statement: Select[Any], has_cursor: bool) -> Select[Any]:
+        if has_cursor:
+            key = tuple_(*self._columns)
+            position = tuple_(*map(bindparam, self._parameter_names))
+            statement = statement.where(key < position if self._is_descending else key > position)
+        order = [column.desc() if self._is_descending else column for column in self._columns]
+        return statement.order_by(*order).limit(bindparam("row_limit", type_=Integer))

@@ -10,7 +10,6 @@ from karatline.accounts.schemas import Account, BuyerCreate, BuyerPage, BuyerUpd
 from karatline.accounts.service import SELECT_USERS, save_user
 from karatline.auth.passwords import hash_password
 from karatline.auth.sessions import revoke_credentials
-from karatline.database import execute_statement
 from karatline.errors import NotFoundError
 from karatline.pagination import Keyset, PageRequest
 
@@ -33,9 +32,8 @@ async def list_buyers(session: AsyncSession, query: str, page: PageRequest) -> B
     if query:
         matches = (column.icontains(query, autoescape=True) for column in SEARCHED_COLUMNS)
         statement = statement.where(or_(*matches))
-    result = await execute_statement(session, BY_BUSINESS_NAME.paginate(statement, page))
-    rows, next_cursor = BY_BUSINESS_NAME.split_page(result.all(), page)
-    return BuyerPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
+    rows, next_cursor = await BY_BUSINESS_NAME.fetch_page(session, statement, page)
+    return BuyerPage(items=rows, next_cursor=next_cursor)
 
 
 async def get_buyer(session: AsyncSession, buyer_id: UUID) -> User:

@@ -3,41 +3,62 @@
 from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from hashlib import sha256
-from typing import Any
 from uuid import UUID
 
+from pydantic import BaseModel
 from pydantic_core import to_json
-from sqlalchemy import Row, bindparam, select, text
+from sqlalchemy import bindparam, select, text
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.accounts.models import User
 from karatline.auth.errors import AccountDisabledError
-from karatline.cart.models import CartLine
 from karatline.cart.pricing import calculate_line_amount
 from karatline.cart.schemas import BuyerDetails, Cart, CartLinePublic, LineErrorCode
-from karatline.catalogue.models import Design
-from karatline.catalogue.queries import DESIGN_COLUMNS
 from karatline.catalogue.schemas import DesignPublic
 from karatline.database import execute_statement, get_current_time
-from karatline.rates.models import Purity
-from karatline.rates.service import get_supplier, list_rates
+from karatline.rates.models import DEFAULT_CURRENCY, Purity
+from karatline.rates.schemas import RatePublic
 
 LOCK_BUYER = (
     select(*(getattr(User, name) for name in BuyerDetails.model_fields))
     .where(col(User.id) == bindparam("user_id"), col(User.active))
     .with_for_update(key_share=True)
 )
-SELECT_LINES = (
-    select(col(CartLine.size), col(CartLine.qty), col(CartLine.remark), *DESIGN_COLUMNS)
-    .join_from(CartLine, Design)
-    .where(col(CartLine.user_id) == bindparam("user_id"), col(CartLine.qty).is_not(None))
-    .order_by(col(CartLine.position))
-)
+# One JSON document, because pydantic parses it faster than the driver builds rows. Its numbers
+# have at most 10 significant digits, so they reach Decimal unchanged.
+SELECT_CART = text(f"""
+    SELECT CAST(row_to_json(cart) AS text) FROM (
+        SELECT
+            ARRAY(
+                SELECT line FROM cart_lines
+                JOIN (SELECT {", ".join(DesignPublic.model_fields)} FROM designs) AS design
+                    ON design.id = design_id,
+                LATERAL (SELECT nullif(size, '') AS size, qty, remark, design) AS line
+                WHERE user_id = :user_id AND cart_lines.qty IS NOT NULL
+                ORDER BY position
+            ) AS lines,
+            ARRAY(SELECT metal_rates FROM metal_rates ORDER BY purity) AS rates,
+            coalesce((SELECT currency FROM supplier_settings), :default_currency) AS currency
+    ) AS cart
+""").bindparams(default_currency=DEFAULT_CURRENCY)
 REMOVE_ALL_LINES = text("""
     UPDATE cart_lines SET qty = NULL, remark = '', edited_at = :removed_at, edit_id = NULL
     WHERE user_id = :user_id AND qty IS NOT NULL
 """)
+
+
+class StoredLine(BaseModel):
+    size: str | None
+    qty: int
+    remark: str
+    design: DesignPublic
+
+
+class StoredCart(BaseModel):
+    lines: list[StoredLine]
+    rates: list[RatePublic]
+    currency: str
 
 
 async def lock_buyer(session: AsyncSession, user_id: UUID) -> BuyerDetails:
@@ -49,12 +70,11 @@ async def lock_buyer(session: AsyncSession, user_id: UUID) -> BuyerDetails:
 
 
 async def get_cart(session: AsyncSession, user_id: UUID, buyer: BuyerDetails) -> Cart:
-    rows = await execute_statement(session, SELECT_LINES, {"user_id": user_id})
-    rates = await list_rates(session)
-    currency = (await get_supplier(session)).currency
+    result = await execute_statement(session, SELECT_CART, {"user_id": user_id})
+    stored = StoredCart.model_validate_json(result.scalar_one())
 
-    rate_by_purity = {rate.purity: rate.rate_per_gram for rate in rates}
-    lines = [price_line(row, rate_by_purity) for row in rows]
+    rate_by_purity = {rate.purity: rate.rate_per_gram for rate in stored.rates}
+    lines = [price_line(line, rate_by_purity) for line in stored.lines]
     amounts = [line.line_amount for line in lines if line.line_amount is not None]
     return Cart(
         lines=lines,
@@ -62,10 +82,10 @@ async def get_cart(session: AsyncSession, user_id: UUID, buyer: BuyerDetails) ->
         total_gross=sum((line.qty * line.design.gross_weight for line in lines), Decimal(0)),
         total_net=sum((line.qty * line.design.net_weight for line in lines), Decimal(0)),
         total_amount=None if lines and not amounts else sum(amounts, Decimal(0)),
-        currency=currency,
-        rates=rates,
+        currency=stored.currency,
+        rates=stored.rates,
         buyer=buyer,
-        revision=calculate_revision(lines, rate_by_purity, currency, buyer),
+        revision=calculate_revision(lines, rate_by_purity, stored.currency, buyer),
     )
 
 
@@ -78,14 +98,13 @@ def is_size_offered(size: str | None, design_sizes: Sequence[str]) -> bool:
     return size in design_sizes if design_sizes else size is None
 
 
-def price_line(row: Row[Any], rate_by_purity: Mapping[Purity, Decimal]) -> CartLinePublic:
-    design = DesignPublic.model_validate(row._asdict())
-    size = row.size or None
+def price_line(line: StoredLine, rate_by_purity: Mapping[Purity, Decimal]) -> CartLinePublic:
+    design = line.design
     rate = rate_by_purity.get(design.purity)
     line_amount = None
     if rate is not None:
         line_amount = calculate_line_amount(
-            qty=row.qty,
+            qty=line.qty,
             net_weight=design.net_weight,
             rate=rate,
             making_charge=design.making_charge,
@@ -93,12 +112,12 @@ def price_line(row: Row[Any], rate_by_purity: Mapping[Purity, Decimal]) -> CartL
         )
     return CartLinePublic(
         design_id=design.id,
-        size=size,
-        qty=row.qty,
-        remark=row.remark,
+        size=line.size,
+        qty=line.qty,
+        remark=line.remark,
         design=design,
         line_amount=line_amount,
-        error_code=find_line_error(design, size, rate),
+        error_code=find_line_error(design, line.size, rate),
     )
 
 

@@ -1,21 +1,19 @@
 from datetime import datetime
 from decimal import Decimal
 from pathlib import Path
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, update
-from sqlmodel import col
+from sqlalchemy import FromClause, bindparam, insert, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.catalogue.constraints import write_row
-from karatline.catalogue.models import CollectionDesign, Design
 from karatline.catalogue.queries import (
+    COLLECTION_DESIGNS,
     DESIGN_COLUMNS,
     DESIGNS,
     SELECT_DESIGNS,
     DesignFilters,
-    build_design_page,
+    apply_filters,
 )
 from karatline.catalogue.schemas import (
     DesignCreate,
@@ -30,11 +28,9 @@ from karatline.media.service import require_stored_images
 from karatline.pagination import Keyset, PageRequest
 
 
-def build_keysets(
-    source: type[Design] | type[CollectionDesign], id_column: Any
-) -> dict[DesignSort, Keyset]:
-    by_creation = (source.created_at, datetime), (id_column, UUID)
-    by_weight = (source.net_weight, Decimal), (id_column, UUID)
+def build_keysets(source: FromClause, id_name: str) -> dict[DesignSort, Keyset]:
+    by_creation = (source.c.created_at, datetime), (source.c[id_name], UUID)
+    by_weight = (source.c.net_weight, Decimal), (source.c[id_name], UUID)
     return {
         DesignSort.NEWEST: Keyset(*by_creation, is_descending=True),
         DesignSort.WEIGHT_ASCENDING: Keyset(*by_weight),
@@ -42,10 +38,10 @@ def build_keysets(
     }
 
 
-CATALOGUE_KEYSETS = build_keysets(Design, Design.id)
-COLLECTION_KEYSETS = build_keysets(CollectionDesign, CollectionDesign.design_id)
-SELECT_COLLECTION_DESIGNS = SELECT_DESIGNS.add_columns(col(CollectionDesign.design_id)).join_from(
-    CollectionDesign, DESIGNS
+CATALOGUE_KEYSETS = build_keysets(DESIGNS, "id")
+COLLECTION_KEYSETS = build_keysets(COLLECTION_DESIGNS, "design_id")
+SELECT_COLLECTION_DESIGNS = SELECT_DESIGNS.add_columns(COLLECTION_DESIGNS.c.design_id).join_from(
+    COLLECTION_DESIGNS, DESIGNS
 )
 SELECT_DESIGN = SELECT_DESIGNS.where(DESIGNS.c.id == bindparam("design_id"))
 
@@ -55,12 +51,12 @@ async def list_designs(
 ) -> DesignPage:
     if filters.collection_id:
         keyset = COLLECTION_KEYSETS[sort]
-        statement = SELECT_COLLECTION_DESIGNS.where(*filters.build_conditions(CollectionDesign))
+        statement = apply_filters(SELECT_COLLECTION_DESIGNS, COLLECTION_DESIGNS, filters)
     else:
         keyset = CATALOGUE_KEYSETS[sort]
-        statement = SELECT_DESIGNS.where(*filters.build_conditions(Design))
-    result = await execute_statement(session, keyset.paginate(statement, page))
-    return build_design_page(*keyset.split_page(result.all(), page))
+        statement = apply_filters(SELECT_DESIGNS, DESIGNS, filters)
+    rows, next_cursor = await keyset.fetch_page(session, statement, page)
+    return DesignPage(items=rows, next_cursor=next_cursor)
 
 
 async def get_design(session: AsyncSession, design_id: UUID, *, is_admin: bool) -> DesignPublic:

@@ -3,23 +3,26 @@
 from collections import defaultdict
 from typing import Any
 
-from sqlalchemy import ARRAY, Row, Text, bindparam, func
+from sqlalchemy import ARRAY, Row, Text, bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.catalogue.queries import DESIGNS, SELECT_DESIGNS
 from karatline.catalogue.schemas import DesignLookup, DesignLookupResult
 from karatline.database import execute_statement
 
+CODE = func.unnest(bindparam("codes", type_=ARRAY(Text))).column_valued("code")
+# Materialized, so that each key is computed once and not for each of its two comparisons.
 CODES = (
-    func.unnest(bindparam("codes", type_=ARRAY(Text))).table_valued("code").render_derived("codes")
+    select(CODE.label("code"), func.make_search_key(CODE).label("key"))
+    .cte("codes")
+    .prefix_with("MATERIALIZED")
 )
-CODE_KEY = func.make_search_key(CODES.c.code)
 # An exact match has the same key too, so this finds both kinds of candidate.
 SELECT_CANDIDATES = SELECT_DESIGNS.add_columns(CODES.c.code).join_from(
     CODES,
     DESIGNS,
-    (func.length(DESIGNS.c.search_key) == func.length(CODE_KEY))
-    & (DESIGNS.c.search_key == CODE_KEY),
+    (func.length(DESIGNS.c.search_key) == func.length(CODES.c.key))
+    & (DESIGNS.c.search_key == CODES.c.key),
 )
 
 

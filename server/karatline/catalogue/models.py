@@ -134,8 +134,11 @@ class CollectionDesign(SQLModel, table=True):
 
 
 class DesignNameWord(SQLModel, table=True):
-    """A word that a design's name holds or once held: the dictionary of spelling correction."""
+    """A word that a design's name holds or once held, to complete and correct typed words."""
 
     __tablename__ = "design_name_words"
+    __table_args__ = (
+        Index("ix_design_name_words_spelling", "word", postgresql_where=text("word !~ '[0-9]'")),
+    )
 
     word: str = Field(sa_column=Column(Text(collation="C"), primary_key=True))

@@ -1,33 +1,23 @@
 """The columns and filters that every read of designs shares."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, exists, select
-from sqlmodel import col
+from sqlalchemy import ColumnElement, FromClause, Select, exists, select
 
-from karatline.catalogue.models import (
-    FILTER_COLUMNS,
-    Category,
-    Collection,
-    CollectionDesign,
-    Design,
-)
-from karatline.catalogue.schemas import DesignPage, DesignPublic
+from karatline.catalogue.models import FILTER_COLUMNS, Category, Design
+from karatline.catalogue.schemas import DesignPublic
+from karatline.database import STATEMENT_CACHE_SIZE, get_response_columns
 from karatline.rates.models import Purity
 
 # Table columns, because mapped attributes would compile each statement through the ORM.
 DESIGNS = Design.metadata.tables["designs"]
-DESIGN_COLUMNS = tuple(DESIGNS.c[name] for name in DesignPublic.model_fields)
+COLLECTIONS = Design.metadata.tables["collections"]
+COLLECTION_DESIGNS = Design.metadata.tables["collection_designs"]
+DESIGN_COLUMNS = get_response_columns(DESIGNS, DesignPublic.model_fields)
 SELECT_DESIGNS = select(*DESIGN_COLUMNS)
-
-
-def build_design_page(rows: Iterable[Row[Any]], next_cursor: str | None) -> DesignPage:
-    # Validating a dict is over ten times faster than reading a row's attributes by alias.
-    items = [row._asdict() for row in rows]
-    return DesignPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 @dataclass(frozen=True)
@@ -41,24 +31,30 @@ class DesignFilters:
     is_new_arrival: bool | None = None
     active: bool | None = None
 
-    def build_conditions(
-        self, source: type[Design] | type[CollectionDesign]
-    ) -> list[ColumnElement[Any]]:
+    def build_conditions(self, source: FromClause) -> list[ColumnElement[Any]]:
+        """`source` is COLLECTION_DESIGNS, or has the columns of DESIGNS."""
         conditions = [
-            getattr(source, name) == value
+            source.c[name] == value
             for name in FILTER_COLUMNS
             if (value := getattr(self, name)) is not None
         ]
         if not self.is_admin:
-            conditions.append(col(source.active))
+            conditions.append(source.c.active)
         if self.collection_id:
             conditions.append(
-                col(CollectionDesign.collection_id) == self.collection_id
-                if source is CollectionDesign
-                else DESIGNS.c.collection_ids.contains([self.collection_id])
+                source.c.collection_id == self.collection_id
+                if source is COLLECTION_DESIGNS
+                else source.c.collection_ids.contains([self.collection_id])
             )
         if self.collection_id and not self.is_admin:
             conditions.append(
-                exists().where(col(Collection.id) == self.collection_id, col(Collection.active))
+                exists().where(COLLECTIONS.c.id == self.collection_id, COLLECTIONS.c.active)
             )
         return conditions
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def apply_filters(
+    statement: Select[Any], source: FromClause, filters: DesignFilters
+) -> Select[Any]:
+    return statement.where(*filters.build_conditions(source))

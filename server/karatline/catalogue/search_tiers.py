@@ -1,48 +1,31 @@
-"""The tiers of a text search, in order of falling relevance. No design is in two of them.
+"""The tiers of a text search, in order of falling relevance. No design is in two of them."""
 
-Words come from the SQL function split_search_words, so they hold no quote, backslash or LIKE
-wildcard. They still reach PostgreSQL only as bound parameters.
-"""
-
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Integer, any_, cast, func, literal, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from karatline.catalogue.models import MAX_SEARCH_KEY_LENGTH
 from karatline.catalogue.queries import DESIGNS, SELECT_DESIGNS
+from karatline.catalogue.schemas import DesignPublic
+from karatline.catalogue.search_query import SearchQuery
+from karatline.database import get_response_columns
 from karatline.pagination import Keyset
 
-# The trigram index needs three characters. Shorter digits match so often that they need no index.
-MIN_SUBSTRING_LENGTH = 3
 RECENT_DESIGN_COUNT = 3000
-LAST_CHARACTER = "\U0010ffff"
-
-KEY_LENGTH = func.length(DESIGNS.c.search_key).label("key_length")
-# Adding zero hides the column from the planner, which then cannot read in index order.
-UNINDEXED_TIME = (DESIGNS.c.created_at + timedelta(0)).label("unindexed_time")
-SELECT_MATCHES = SELECT_DESIGNS.add_columns(KEY_LENGTH, DESIGNS.c.search_key, UNINDEXED_TIME)
-
-BY_NUMBER = Keyset((KEY_LENGTH, int), (DESIGNS.c.search_key, str), (DESIGNS.c.id, UUID))
-BY_NEWEST = Keyset((DESIGNS.c.created_at, datetime), (DESIGNS.c.id, UUID), is_descending=True)
-BY_NEWEST_UNINDEXED = Keyset((UNINDEXED_TIME, datetime), (DESIGNS.c.id, UUID), is_descending=True)
-
-# Listing the lengths turns the scan of the (length, key) index into one short range per length.
-HAS_ANY_LENGTH = func.length(DESIGNS.c.search_key) == any_(
-    literal(list(range(1, MAX_SEARCH_KEY_LENGTH + 1)), ARRAY(Integer))
-)
-# False for every design while the catalogue is smaller than RECENT_DESIGN_COUNT.
-IS_RECENT = tuple_(DESIGNS.c.created_at, DESIGNS.c.id) > (
-    select(DESIGNS.c.created_at, DESIGNS.c.id)
-    .order_by(DESIGNS.c.created_at.desc(), DESIGNS.c.id.desc())
-    .offset(RECENT_DESIGN_COUNT)
-    .limit(1)
-    .correlate(None)
-    .scalar_subquery()
-)
 
 
 class Rank(IntEnum):
@@ -52,56 +35,74 @@ class Rank(IntEnum):
     CORRECTED_NAME = 3
 
 
-@dataclass(frozen=True)
-class Scan:
-    condition: ColumnElement[bool]
+class Scan(NamedTuple):
+    source: FromClause
+    statement: Select[Any]
     keyset: Keyset
 
 
-@dataclass(frozen=True)
-class Tier:
-    """`scan` finds all matches. `quick_scan` finds the first of them, which may fill a page."""
+class Tier(NamedTuple):
+    """The last of `scans` finds all matches. An earlier one finds only the first of them."""
 
     rank: Rank
-    scan: Scan
-    quick_scan: Scan | None = None
+    scans: list[Scan]
+    parameters: dict[str, str]
 
 
-def build_exact_tiers(words: list[str]) -> list[Tier]:
-    key = "".join(words)
-    has_prefix = (DESIGNS.c.search_key >= key) & (DESIGNS.c.search_key < key + LAST_CHARACTER)
-    tiers = [Tier(Rank.NUMBER_PREFIX, Scan(HAS_ANY_LENGTH & has_prefix, BY_NUMBER))]
-
-    matches_number: ColumnElement[bool] = has_prefix
-    if len(key) >= MIN_SUBSTRING_LENGTH or key.isdigit():
-        matches_number = DESIGNS.c.search_key.like(f"%{key}%")
-        tiers.append(Tier(Rank.NUMBER_SUBSTRING, Scan(matches_number & ~has_prefix, BY_NUMBER)))
-
-    matches_name = build_name_condition({word: [] for word in words})
-    return [*tiers, build_name_tier(Rank.NAME, matches_name & ~matches_number)]
+def build_number_scan(*conditions: ColumnElement[bool]) -> Scan:
+    key_length = func.length(DESIGNS.c.search_key).label("key_length")
+    statement = SELECT_DESIGNS.add_columns(key_length, DESIGNS.c.search_key).where(*conditions)
+    keyset = Keyset((key_length, int), (DESIGNS.c.search_key, str), (DESIGNS.c.id, UUID))
+    return Scan(DESIGNS, statement, keyset)
 
 
-def build_corrected_tier(corrections_by_word: dict[str, list[str]]) -> Tier:
-    return build_name_tier(Rank.CORRECTED_NAME, build_name_condition(corrections_by_word))
-
-
-def build_name_tier(rank: Rank, condition: ColumnElement[bool]) -> Tier:
-    """Common words fill a page from the recent designs; rare ones are few enough to sort.
-
-    Left to choose, the planner reads every design for two common words that never occur together.
-    """
-    return Tier(
-        rank,
-        scan=Scan(condition, BY_NEWEST_UNINDEXED),
-        quick_scan=Scan(condition & IS_RECENT, BY_NEWEST),
+def build_name_scan(source: FromClause, created_at: ColumnElement[datetime]) -> Scan:
+    sort_time = created_at.label("sort_time")
+    statement = select(*get_response_columns(source, DesignPublic.model_fields), sort_time).where(
+        source.c.name_vector.bool_op("@@")(cast(bindparam("name_query", type_=Text), TSQUERY)),
+        source.c.search_key.not_like(bindparam("key_pattern")),
     )
+    keyset = Keyset((sort_time, datetime), (source.c.id, UUID), is_descending=True)
+    return Scan(source, statement, keyset)
 
 
-def build_name_condition(corrections_by_word: dict[str, list[str]]) -> ColumnElement[bool]:
-    """Match names that hold, for each word, a word that starts with it or is a correction of it."""
-    terms = (
-        " | ".join([f"'{word}':*", *(f"'{correction}'" for correction in corrections)])
-        for word, corrections in corrections_by_word.items()
-    )
-    query = " & ".join(f"({term})" for term in terms)
-    return DESIGNS.c.name_vector.bool_op("@@")(cast(query, TSQUERY))
+HAS_PREFIX = (DESIGNS.c.search_key >= bindparam("key")) & (
+    DESIGNS.c.search_key < bindparam("key_end")
+)
+# Listing the lengths turns the scan of the (length, key) index into one short range per length.
+HAS_ANY_LENGTH = func.length(DESIGNS.c.search_key).in_(
+    [literal_column(str(length)) for length in range(1, MAX_SEARCH_KEY_LENGTH + 1)]
+)
+PREFIX_SCAN = build_number_scan(HAS_ANY_LENGTH, HAS_PREFIX)
+SUBSTRING_SCAN = build_number_scan(DESIGNS.c.search_key.like(bindparam("key_pattern")), ~HAS_PREFIX)
+
+RECENT_DESIGNS = (
+    select(DESIGNS)
+    .order_by(DESIGNS.c.created_at.desc(), DESIGNS.c.id.desc())
+    .limit(RECENT_DESIGN_COUNT)
+    .subquery()
+)
+# Common words fill a page from the recent designs; rare ones are few enough to sort. Left to
+# choose, the planner reads every design for two common words that never occur together. Adding
+# zero hides the column from it, so that it cannot read in index order.
+NAME_SCANS = [
+    build_name_scan(RECENT_DESIGNS, RECENT_DESIGNS.c.created_at),
+    build_name_scan(DESIGNS, DESIGNS.c.created_at + timedelta(0)),
+]
+
+
+def build_number_tiers(query: SearchQuery) -> list[Tier]:
+    parameters = query.build_number_parameters()
+    tiers = [Tier(Rank.NUMBER_PREFIX, [PREFIX_SCAN], parameters)]
+    if query.matches_number_substrings:
+        tiers.append(Tier(Rank.NUMBER_SUBSTRING, [SUBSTRING_SCAN], parameters))
+    return tiers
+
+
+def build_name_tiers(query: SearchQuery, corrections_by_word: dict[str, list[str]]) -> list[Tier]:
+    """Return the tier of the names, or none if no name can match."""
+    name_query = query.build_name_query(corrections_by_word)
+    if name_query is None:
+        return []
+    rank = Rank.CORRECTED_NAME if corrections_by_word else Rank.NAME
+    return [Tier(rank, NAME_SCANS, query.build_number_parameters() | {"name_query": name_query})]

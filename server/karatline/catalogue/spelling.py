@@ -2,11 +2,9 @@
 
 import re
 
-from sqlalchemy import func, select
-from sqlmodel import col
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from karatline.catalogue.models import DesignNameWord
 from karatline.database import execute_statement
 
 MIN_WORD_LENGTH = 3
@@ -15,17 +13,17 @@ MAX_WORD_LENGTH = 24
 MIN_PREFIX_LENGTH = 5
 MAX_CORRECTION_COUNT = 20
 
+SELECT_CORRECTIONS = text(f"""
+    SELECT word FROM design_name_words WHERE word !~ '[0-9]' AND word ~ :pattern
+    ORDER BY length(word), word LIMIT {MAX_CORRECTION_COUNT}
+""")
+
 
 async def find_corrections(session: AsyncSession, word: str) -> list[str]:
     if not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH or re.search("[0-9]", word):
         return []
-    statement = (
-        select(col(DesignNameWord.word))
-        .where(col(DesignNameWord.word).regexp_match(build_typo_pattern(word)))
-        .order_by(func.length(DesignNameWord.word), col(DesignNameWord.word))
-        .limit(MAX_CORRECTION_COUNT)
-    )
-    return list((await execute_statement(session, statement)).scalars())
+    parameters = {"pattern": build_typo_pattern(word)}
+    return list((await execute_statement(session, SELECT_CORRECTIONS, parameters)).scalars())
 
 
 def build_typo_pattern(word: str) -> str:

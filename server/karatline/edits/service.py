@@ -12,18 +12,23 @@ from karatline.database import execute_statement
 from karatline.edits.schemas import EditBatch, EditT, RejectedEdit, RejectionCode
 from karatline.edits.versions import convert_to_server_time
 
+# Records the new edits as accepted. Its snapshot predates them, so it selects only repeated edits.
 # A phone cannot repeat an edit after its 60-day session has expired, so older rows are deleted.
-RECORD_OUTCOMES = text("""
+RECORD_EDITS = text("""
     WITH expired AS (
         DELETE FROM processed_edits
         WHERE user_id = :user_id AND processed_at < now() - interval '90 days'
+    ), inserted AS (
+        INSERT INTO processed_edits (user_id, edit_id, processed_at)
+        SELECT :user_id, unnest(CAST(:edit_ids AS uuid[])), now()
+        ON CONFLICT DO NOTHING
     )
-    INSERT INTO processed_edits (user_id, edit_id, rejection_code, processed_at)
-    SELECT :user_id, CAST(key AS uuid), value, now() FROM json_each_text(:outcomes)
-""")
-SELECT_OUTCOMES = text("""
     SELECT edit_id, rejection_code FROM processed_edits
     WHERE user_id = :user_id AND edit_id = ANY(:edit_ids)
+""")
+RECORD_REJECTIONS = text("""
+    UPDATE processed_edits SET rejection_code = value FROM json_each_text(:rejections)
+    WHERE user_id = :user_id AND edit_id = CAST(key AS uuid)
 """)
 
 
@@ -41,7 +46,7 @@ async def process_batch(
     """
     edit_ids = list(dict.fromkeys(edit.edit_id for edit in batch.edits))
     rows = await execute_statement(
-        session, SELECT_OUTCOMES, {"user_id": user_id, "edit_ids": edit_ids}
+        session, RECORD_EDITS, {"user_id": user_id, "edit_ids": edit_ids}
     )
     earlier_outcomes = {row.edit_id: row.rejection_code for row in rows}
 
@@ -50,9 +55,9 @@ async def process_batch(
         if edit.edit_id not in earlier_outcomes and edit.edit_id not in new_outcomes:
             edited_at = convert_to_server_time(edit, batch.sent_at, received_at)
             new_outcomes[edit.edit_id] = apply_edit(edit, edited_at)
-    if new_outcomes:
-        parameters = {"user_id": user_id, "outcomes": to_json(new_outcomes).decode()}
-        await execute_statement(session, RECORD_OUTCOMES, parameters)
+    if rejections := {edit_id: code for edit_id, code in new_outcomes.items() if code}:
+        parameters = {"user_id": user_id, "rejections": to_json(rejections).decode()}
+        await execute_statement(session, RECORD_REJECTIONS, parameters)
 
     outcomes = earlier_outcomes | new_outcomes
     return [

@@ -105,6 +105,6 @@ class OrderStatusChange(SQLModel, table=True):
 
     order_id: UUID = Field(foreign_key="orders.id", primary_key=True)
     status: OrderStatus = Field(sa_type=ORDER_STATUS_TYPE, primary_key=True)
-    author_id: UUID = Field(foreign_key="users.id")
+    author_id: UUID = Field(foreign_key="users.id", index=True)
     remark: str
     created_at: datetime

@@ -1,19 +1,19 @@
 """Reading orders. A buyer's statements match only their own orders."""
 
 import re
-from typing import Any, TypeVar
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Row,
+    Integer,
     Select,
     Uuid,
     any_,
     bindparam,
     func,
-    literal,
     or_,
     select,
 )
@@ -24,10 +24,10 @@ from karatline.accounts.models import Role, User
 from karatline.auth.dependencies import AuthenticatedUser
 from karatline.cart.schemas import BuyerDetails
 from karatline.cart.service import lock_buyer
-from karatline.database import execute_statement
+from karatline.database import Record, execute_statement, fetch_records, get_response_columns
 from karatline.errors import NotFoundError
 from karatline.order_status import OrderStatus
-from karatline.orders.models import ORDER_NO_PREFIX, Order, OrderLine, OrderStatusChange
+from karatline.orders.models import ORDER_NO_PREFIX, Order, OrderStatusChange
 from karatline.orders.schemas import (
     OrderFilter,
     OrderLinePublic,
@@ -43,18 +43,17 @@ MAX_COUNTED_ORDERS = 1000
 ORDER_NO_QUERY = re.compile(r"(?:KL[-\s]*|#)?([0-9]{0,9})", re.IGNORECASE)
 # Table columns, because mapped attributes would compile each statement through the ORM.
 ORDERS = Order.metadata.tables["orders"]
+ORDER_LINES = Order.metadata.tables["order_lines"]
 NEWEST_FIRST = Keyset((ORDERS.c.number, int), is_descending=True)
 
 SUMMARY_FIELDS = [name for name in OrderSummary.model_fields if name != "allowed_statuses"]
 DETAIL_FIELDS = dict.fromkeys([*SUMMARY_FIELDS, *BuyerDetails.model_fields, "note"])
-SELECT_SUMMARIES = select(ORDERS.c.number, *(ORDERS.c[name] for name in SUMMARY_FIELDS))
-SELECT_ORDER = select(*(ORDERS.c[name] for name in DETAIL_FIELDS)).where(
-    ORDERS.c.id == bindparam("order_id")
-)
+SELECT_SUMMARIES = select(ORDERS.c.number, *get_response_columns(ORDERS, SUMMARY_FIELDS))
+SELECT_DETAILS = select(*get_response_columns(ORDERS, DETAIL_FIELDS))
 SELECT_LINES = (
-    select(*(getattr(OrderLine, name) for name in OrderLinePublic.model_fields))
-    .where(col(OrderLine.order_id) == bindparam("order_id"))
-    .order_by(col(OrderLine.position))
+    select(*get_response_columns(ORDER_LINES, OrderLinePublic.model_fields))
+    .where(ORDER_LINES.c.order_id == bindparam("order_id"))
+    .order_by(ORDER_LINES.c.position)
 )
 SELECT_HISTORY: Select[Any] = (
     select(
@@ -69,26 +68,49 @@ SELECT_HISTORY: Select[Any] = (
     .order_by(col(OrderStatusChange.status))
 )
 
-SelectT = TypeVar("SelectT", bound=Select[Any])
+# A statement includes a condition when its parameters include the condition's key.
+CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "order_id": ORDERS.c.id == bindparam("order_id"),
+    "owner_id": ORDERS.c.user_id == bindparam("owner_id"),
+    "buyer_id": ORDERS.c.user_id == bindparam("buyer_id"),
+    "status": ORDERS.c.status == bindparam("status"),
+    "idempotency_key": ORDERS.c.idempotency_key == bindparam("idempotency_key"),
+    "matching_buyer_ids": or_(
+        ORDERS.c.user_id == any_(bindparam("matching_buyer_ids", type_=ARRAY(Uuid))),
+        ORDERS.c.order_no.like(bindparam("order_no_pattern")),
+        ORDERS.c.number == bindparam("number"),
+    ),
+}
 
 
-def restrict_to_visible(statement: SelectT, user: AuthenticatedUser) -> SelectT:
-    return statement if user.role is Role.ADMIN else statement.where(ORDERS.c.user_id == user.id)
+@cache
+def apply_conditions(statement: Select[Any], *parameter_names: str) -> Select[Any]:
+    return statement.where(*(CONDITIONS[name] for name in parameter_names if name in CONDITIONS))
+
+
+def build_owner_parameters(user: AuthenticatedUser) -> dict[str, Any]:
+    return {} if user.role is Role.ADMIN else {"owner_id": user.id}
+
+
+async def fetch_visible_order(
+    session: AsyncSession, statement: Select[Any], user: AuthenticatedUser, order_id: UUID
+) -> Record:
+    """Return the columns that the constant `statement` selects, or raise NotFoundError."""
+    parameters = build_owner_parameters(user) | {"order_id": order_id}
+    rows = await fetch_records(session, apply_conditions(statement, *parameters), parameters)
+    if not rows:
+        raise NotFoundError("Order")
+    return rows[0]
 
 
 async def get_order(session: AsyncSession, user: AuthenticatedUser, order_id: UUID) -> OrderPublic:
+    row = await fetch_visible_order(session, SELECT_DETAILS, user, order_id)
     parameters = {"order_id": order_id}
-    statement = restrict_to_visible(SELECT_ORDER, user)
-    row = (await execute_statement(session, statement, parameters)).first()
-    if row is None:
-        raise NotFoundError("Order")
-    lines = await execute_statement(session, SELECT_LINES, parameters)
-    history = await execute_statement(session, SELECT_HISTORY, parameters)
     return OrderPublic(
         **build_order_fields(row, user),
-        buyer=row._asdict(),
-        lines=[line._asdict() for line in lines],
-        status_history=[entry._asdict() for entry in history],
+        buyer=row,
+        lines=await fetch_records(session, SELECT_LINES, parameters),
+        status_history=await fetch_records(session, SELECT_HISTORY, parameters),
     )
 
 
@@ -98,10 +120,9 @@ async def list_orders(
     if order_filter.idempotency_key is not None:
         # Waits for a placement in flight, so that the app can trust an empty result.
         await lock_buyer(session, user.id)
-    conditions = await build_conditions(session, order_filter)
-    statement = restrict_to_visible(SELECT_SUMMARIES, user).where(*conditions)
-    result = await execute_statement(session, NEWEST_FIRST.paginate(statement, page))
-    rows, next_cursor = NEWEST_FIRST.split_page(result.all(), page)
+    parameters = await build_filter_parameters(session, user, order_filter)
+    statement = apply_conditions(SELECT_SUMMARIES, *parameters)
+    rows, next_cursor = await NEWEST_FIRST.fetch_page(session, statement, page, parameters)
     return OrderPage(items=[build_order_fields(row, user) for row in rows], next_cursor=next_cursor)
 
 
@@ -109,54 +130,54 @@ async def count_orders(
     session: AsyncSession, user: AuthenticatedUser, order_filter: OrderFilter
 ) -> list[OrderStatusCount]:
     """Count each status up to MAX_COUNTED_ORDERS, so the cost does not grow with the history."""
-    conditions = await build_conditions(session, order_filter)
-    matches = (
-        restrict_to_visible(select(ORDERS.c.status), user)
-        .where(*conditions)
-        .limit(MAX_COUNTED_ORDERS)
+    parameters = await build_filter_parameters(session, user, order_filter)
+    result = await execute_statement(
+        session, build_count_statement(*parameters), parameters | {"row_limit": MAX_COUNTED_ORDERS}
+    )
+    return [
+        OrderStatusCount(status=status, count=count)
+        for status, count in zip(OrderStatus, result.one(), strict=True)
+    ]
+
+
+@cache
+def build_count_statement(*parameter_names: str) -> Select[Any]:
+    matches = apply_conditions(select(ORDERS.c.status), *parameter_names).limit(
+        bindparam("row_limit", type_=Integer)
     )
     counts = (
         select(func.count()).select_from(matches.where(ORDERS.c.status == status).subquery())
         for status in OrderStatus
     )
-    statement = select(*(count.scalar_subquery() for count in counts))
-    row = (await execute_statement(session, statement)).one()
-    return [
-        OrderStatusCount(status=status, count=count)
-        for status, count in zip(OrderStatus, row, strict=True)
-    ]
+    return select(*(count.scalar_subquery() for count in counts))
 
 
-def build_order_fields(row: Row[Any], user: AuthenticatedUser) -> dict[str, Any]:
-    return row._asdict() | {"allowed_statuses": get_allowed_statuses(user.role, row.status)}
+def build_order_fields(row: Record, user: AuthenticatedUser) -> Record:
+    return row | {"allowed_statuses": get_allowed_statuses(user.role, row["status"])}
 
 
-async def build_conditions(
-    session: AsyncSession, order_filter: OrderFilter
-) -> list[ColumnElement[bool]]:
-    value_by_column = {
-        ORDERS.c.user_id: order_filter.buyer_id,
-        ORDERS.c.status: order_filter.status,
-        ORDERS.c.idempotency_key: order_filter.idempotency_key,
-    }
-    conditions = [column == value for column, value in value_by_column.items() if value is not None]
+async def build_filter_parameters(
+    session: AsyncSession, user: AuthenticatedUser, order_filter: OrderFilter
+) -> dict[str, Any]:
+    parameters = build_owner_parameters(user)
+    for name in ("buyer_id", "status", "idempotency_key"):
+        if (value := getattr(order_filter, name)) is not None:
+            parameters[name] = value
     if order_filter.query:
-        conditions.append(await build_search_condition(session, order_filter.query))
-    return conditions
+        parameters |= await build_search_parameters(session, order_filter.query)
+    return parameters
 
 
-async def build_search_condition(session: AsyncSession, query: str) -> ColumnElement[bool]:
+async def build_search_parameters(session: AsyncSession, query: str) -> dict[str, Any]:
     """Match a buyer's current name, an order's number ("42"), or the start of it ("KL-000")."""
     # With a subquery the planner cannot tell a rare name from a common one, and scans all orders.
     select_buyer_ids = select(col(User.id)).where(
         col(User.business_name).icontains(query, autoescape=True)
         | col(User.contact_name).icontains(query, autoescape=True)
     )
-    buyer_ids = (await execute_statement(session, select_buyer_ids)).scalars().all()
-    conditions = [ORDERS.c.user_id == any_(literal(buyer_ids, ARRAY(Uuid)))]
-    if match := ORDER_NO_QUERY.fullmatch(query):
-        digits = match[1]
-        conditions.append(ORDERS.c.order_no.like(f"{ORDER_NO_PREFIX}{digits}%"))
-        if digits:
-            conditions.append(ORDERS.c.number == int(digits))
-    return or_(*conditions)
+    match = ORDER_NO_QUERY.fullmatch(query)
+    return {
+        "matching_buyer_ids": (await execute_statement(session, select_buyer_ids)).scalars().all(),
+        "order_no_pattern": f"{ORDER_NO_PREFIX}{match[1]}%" if match else None,
+        "number": int(match[1]) if match and match[1] else None,
+    }

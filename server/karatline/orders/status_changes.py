@@ -9,12 +9,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from karatline.accounts.models import Role
 from karatline.auth.dependencies import AuthenticatedUser
 from karatline.database import execute_statement, get_current_time
-from karatline.errors import ConflictError, InvalidFieldsError, NotFoundError
+from karatline.errors import ConflictError, InvalidFieldsError
 from karatline.mail import Mail
 from karatline.notifications.events import OrderEvent, publish_order_event
 from karatline.order_status import OrderStatus
 from karatline.orders.models import Order, OrderStatusChange
-from karatline.orders.queries import get_order, restrict_to_visible
+from karatline.orders.queries import fetch_visible_order, get_order
 from karatline.orders.schemas import OrderPublic, OrderStatusUpdate
 from karatline.orders.transitions import get_allowed_statuses
 
@@ -29,14 +29,11 @@ async def change_order_status(
 ) -> tuple[OrderPublic, list[Mail]]:
     """Return the order, and the mails to send once the transaction has committed."""
     # The loser of two competing changes waits here and then reads the winner's status.
-    statement = restrict_to_visible(LOCK_ORDERS.where(col(Order.id) == order_id), user)
-    order = (await execute_statement(session, statement)).first()
-    if order is None:
-        raise NotFoundError("Order")
-    if body.status not in get_allowed_statuses(user.role, order.status):
+    order = await fetch_visible_order(session, LOCK_ORDERS, user, order_id)
+    if body.status not in get_allowed_statuses(user.role, order["status"]):
         raise ConflictError(
             "status_transition_invalid",
-            f"The {user.role} role cannot change an order from {order.status} to {body.status}",
+            f"The {user.role} role cannot change an order from {order['status']} to {body.status}",
         )
     if user.role is Role.ADMIN and body.status is OrderStatus.CANCELLED and not body.remark:
         raise InvalidFieldsError({"remark": "Tell the buyer why the order is cancelled"})
@@ -48,8 +45,8 @@ async def change_order_status(
         session,
         user,
         order_id,
-        order.order_no,
-        buyer_id=order.user_id,
+        order["order_no"],
+        buyer_id=order["user_id"],
         status=body.status,
         remark=body.remark or "",
     )

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from karatline.accounts.models import Role, User
 from karatline.auth.dependencies import AuthenticatedUser
 from karatline.catalogue.models import Collection, Design
-from karatline.database import execute_statement
+from karatline.database import execute_statement, fetch_records
 from karatline.order_status import OrderStatus
 from karatline.orders.models import Order
 from karatline.orders.queries import SELECT_SUMMARIES, build_order_fields, count_orders
@@ -53,7 +53,7 @@ SELECT_WAITING_ORDERS = (
 
 async def get_overview(session: AsyncSession, admin: AuthenticatedUser) -> Overview:
     figures = (await execute_statement(session, SELECT_FIGURES)).one()._asdict()
-    waiting_rows = await execute_statement(session, SELECT_WAITING_ORDERS)
+    waiting_rows = await fetch_records(session, SELECT_WAITING_ORDERS)
     return Overview(
         **figures,
         count_limit=COUNT_LIMIT,

@@ -8,6 +8,8 @@ from sqlmodel import Field, SQLModel
 
 from karatline.database import build_enum_type, get_current_time
 
+DEFAULT_CURRENCY = "INR"
+
 
 class Purity(StrEnum):
     GOLD_22K = "22K"
@@ -57,5 +59,5 @@ class SupplierSettings(SQLModel, table=True):
     id: int = Field(default=1, primary_key=True, sa_column_kwargs={"autoincrement": False})
     name: str = ""
     phone: str = ""
-    currency: str = "INR"
+    currency: str = DEFAULT_CURRENCY
     default_making_type: MakingType = Field(default=MakingType.PER_GRAM, sa_type=MAKING_TYPE_TYPE)

@@ -13,8 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from karatline.accounts.service import lock_user
 from karatline.catalogue.models import Design
 from karatline.catalogue.queries import DESIGN_COLUMNS
-from karatline.catalogue.schemas import DesignPublic
-from karatline.database import execute_statement, get_current_time
+from karatline.database import execute_statement, fetch_records, get_current_time
 from karatline.edits.schemas import Edit, RejectionCode
 from karatline.edits.service import process_batch
 from karatline.edits.versions import Version, resolve_version
@@ -23,7 +22,6 @@ from karatline.wishlist.schemas import (
     EditedWishlist,
     Wishlist,
     WishlistEditBatch,
-    WishlistItemPublic,
 )
 
 SELECT_ITEMS = (
@@ -75,15 +73,8 @@ class WishlistDraft:
 
 async def get_wishlist(session: AsyncSession, user_id: UUID) -> Wishlist:
     """Return the items, newest first. Inactive designs stay, so that the app can flag them."""
-    rows = await execute_statement(session, SELECT_ITEMS, {"user_id": user_id})
-    items = [
-        WishlistItemPublic(
-            design_id=row.id,
-            added_at=row.added_at,
-            design=DesignPublic.model_validate(row._asdict()),
-        )
-        for row in rows
-    ]
+    rows = await fetch_records(session, SELECT_ITEMS, {"user_id": user_id})
+    items = [{"design_id": row["id"], "added_at": row["added_at"], "design": row} for row in rows]
     return Wishlist(items=items)
 
 

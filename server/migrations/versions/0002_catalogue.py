@@ -99,7 +99,6 @@ INDEX_FUNCTION = """
         INSERT INTO design_name_words (word)
         SELECT DISTINCT word
         FROM written_designs, unnest(tsvector_to_array(name_vector)) AS word
-        WHERE word !~ '[0-9]'
         ON CONFLICT DO NOTHING;
 
         RETURN NULL;
@@ -276,7 +275,9 @@ def create_index_tables() -> None:
         ),
     )
     op.create_table(
-        "design_name_words", sa.Column("word", sa.Text(collation="C"), primary_key=True)
+        "design_name_words",
+        sa.Column("word", sa.Text(collation="C"), primary_key=True),
+        sa.Index("ix_design_name_words_spelling", "word", postgresql_where="word !~ '[0-9]'"),
     )
 
 

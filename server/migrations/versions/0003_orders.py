@@ -122,7 +122,7 @@ def create_order_tables() -> None:
         "order_status_changes",
         build_reference("order_id", "orders", primary_key=True),
         sa.Column("status", ORDER_STATUS, primary_key=True),
-        build_reference("author_id", "users"),
+        build_reference("author_id", "users", index=True),
         sa.Column("remark", sa.String(), nullable=False),
         sa.Column("created_at", TIMESTAMP, nullable=False),
     )

@@ -301,4 +301,4 @@ async def test_query_counts_do_not_grow_with_the_lines(
     with record_queries() as read_statements:
         await get_cart(buyer)
 
-    assert (len(edit_statements), len(read_statements)) == (9, 4)
+    assert (len(edit_statements), len(read_statements)) == (6, 2)

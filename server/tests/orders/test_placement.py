@@ -229,4 +229,4 @@ async def test_query_count_does_not_grow_with_the_lines(
         order = read_json(await submit_order(buyer, cart["revision"]))
 
     assert [line["designId"] for line in order["lines"]] == design_ids
-    assert len(statements) == 14
+    assert len(statements) == 12

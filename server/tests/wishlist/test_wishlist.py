@@ -111,4 +111,4 @@ async def test_query_count_does_not_grow_with_the_items(
     with record_queries() as statements:
         await edit_wishlist(buyer, *map(build_edit, design_ids))
 
-    assert len(statements) == 7
+    assert len(statements) == 6

@@ -1,6 +1,7 @@
 """Convert one cell to the value of its design field."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
@@ -89,7 +90,7 @@ def convert_to_text(cell: Cell) -> str:
         )
     if not isinstance(cell, str):
         return f"{cell:.{WORKBOOK_SIGNIFICANT_DIGITS}g}"
-    text = " ".join(cell.split())
+    text = " ".join(unicodedata.normalize("NFC", cell).split())
     if FORMULA_ERROR.fullmatch(text):
         raise CellError(f"This cell holds the spreadsheet error {text}.")
     return text

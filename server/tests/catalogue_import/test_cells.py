@@ -24,6 +24,7 @@ def parse_comma_row(column: Column, text: str) -> DesignRow:
     [
         (Column.DESIGN_NO, " r-101\u00a0", "R-101"),
         (Column.DESIGN_NO, "00123", "00123"),
+        (Column.COLLECTIONS, "Cafe\u0301|Caf\u00e9", ["Caf\u00e9"]),
         (Column.CATEGORY, "Earrings", "earring"),
         (Column.PURITY, "22k", "22K"),
         (Column.PURITY, "18 KT", "18K"),

@@ -11,6 +11,7 @@ import { getButton, getDesign, openTab, typeSearch } from '../cataloguePages';
 import {
   ADMIN,
   capture,
+  captureLoadStates,
   expect,
   failRequests,
   goOffline,
@@ -28,19 +29,6 @@ const waitForText = (page, text) =>
 
 const scrollToTop = locator =>
   locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
-
-/** Captures the loading and error states that `openScreen` leads to, then loads it. */
-const captureLoadStates = async (page, name, endpoint, openScreen) => {
-  const restoreRequests = await failRequests(page, endpoint);
-  const releaseRequests = await holdRequests(page, endpoint);
-  await openScreen();
-  await capture(page, `${name}-loading`);
-  await releaseRequests();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await capture(page, `${name}-error`);
-  restoreRequests();
-  await getButton(page, 'Retry').click();
-};
 
 test('Designs', async ({ adminApi, adminPage: page }) => {
   const [first, second] = (await adminApi.get('/designs')).items;

@@ -12,10 +12,17 @@ const getGeneratedDirectory = () => `${BlobUtil.fs.dirs.CacheDir}/generated`;
 const toSafeName = text => text.replace(/[^\w.-]+/g, '-');
 
 /** Returns an unused path that ends in `fileName` and needs no escaping in a file URL. */
-export const createGeneratedPath = async fileName => {
+const createGeneratedPath = async fileName => {
   const directory = `${getGeneratedDirectory()}/${uuid.v4()}`;
   await BlobUtil.fs.mkdir(directory);
   return `${directory}/${toSafeName(fileName)}`;
+};
+
+/** Moves a library's output among the files that sign-out deletes, and returns its path. */
+export const moveToGeneratedPath = async (sourcePath, fileName) => {
+  const path = await createGeneratedPath(fileName);
+  await BlobUtil.fs.mv(sourcePath, path);
+  return path;
 };
 
 const writeTextFile = async ({ fileName, text }) => {

@@ -3,6 +3,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
+import once from 'lodash/once';
 import { colors } from '../constants';
 
 const ORDER_CHANNEL = {
@@ -38,9 +39,27 @@ const displayNotification = async notification =>
 /** Call while the bundle loads: Android delivers background events before anything renders. */
 export const createNotifier = () => {
   const pressListeners = new Set();
+  // A press can arrive before the screens are mounted.
+  let pendingPress = null;
 
-  const reportPress = ({ notification }) =>
-    pressListeners.forEach(listener => listener(notification.data));
+  const flushPendingPress = () => {
+    if (pendingPress && pressListeners.size > 0) {
+      const { data } = pendingPress.notification;
+      pendingPress = null;
+      pressListeners.forEach(listener => listener(data));
+    }
+  };
+
+  const reportPress = press => {
+    pendingPress = press;
+    flushPendingPress();
+  };
+
+  // Android reads it from the activity's intent, so a second call would repeat
+  // the press for the next account that signs in.
+  const reportLaunchPress = once(() =>
+    notifee.getInitialNotification().then(press => press && reportPress(press)),
+  );
 
   const handleEvent = async ({ type, detail }) => {
     if (type === EventType.PRESS) {
@@ -57,13 +76,16 @@ export const createNotifier = () => {
     displayNotification,
     onNotificationPress: listener => {
       pressListeners.add(listener);
-      notifee
-        .getInitialNotification()
-        .then(launchPress => launchPress && reportPress(launchPress));
+      reportLaunchPress();
+      // Deferred, as the navigator mounts in the same commit as the listener.
+      Promise.resolve().then(flushPendingPress);
       return () => {
         pressListeners.delete(listener);
       };
     },
-    cancelNotifications: () => notifee.cancelAllNotifications(),
+    cancelNotifications: () => {
+      pendingPress = null;
+      return notifee.cancelAllNotifications();
+    },
   };
 };

@@ -1,7 +1,6 @@
-import BlobUtil from 'react-native-blob-util';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { createGeneratedPath } from './files';
+import { moveToGeneratedPath } from './files';
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -24,8 +23,6 @@ export const pdf = {
         ...IOS_PAGE_OPTIONS,
       });
       // The library writes a temporary file with a random name.
-      const path = await createGeneratedPath(`${fileName}.pdf`);
-      await BlobUtil.fs.mv(filePath, path);
-      return path;
+      return moveToGeneratedPath(filePath, `${fileName}.pdf`);
     }),
 };

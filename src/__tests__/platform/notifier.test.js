@@ -84,6 +84,39 @@ test('delivers the press that launched the app', async () => {
   await waitFor(() => expect(listener).toHaveBeenCalledWith(notification.data));
 });
 
+const subscribe = async notifier => {
+  const listener = jest.fn();
+  const unsubscribe = notifier.onNotificationPress(listener);
+  await new Promise(setImmediate);
+  unsubscribe();
+  return listener.mock.calls;
+};
+
+test('does not repeat the launch press for the next subscriber', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification });
+  const notifier = createNotifier();
+  await subscribe(notifier);
+
+  expect(await subscribe(notifier)).toEqual([]);
+});
+
+test('delivers a press that arrived before the subscription, once', async () => {
+  const notifier = createNotifier();
+  await emitEvent('onBackgroundEvent', EventType.PRESS);
+
+  expect(await subscribe(notifier)).toEqual([[notification.data]]);
+  expect(await subscribe(notifier)).toEqual([]);
+});
+
+test('cancelNotifications discards an undelivered press', async () => {
+  const notifier = createNotifier();
+  await emitEvent('onForegroundEvent', EventType.PRESS);
+
+  await notifier.cancelNotifications();
+
+  expect(await subscribe(notifier)).toEqual([]);
+});
+
 test('cancels every notification', async () => {
   await createNotifier().cancelNotifications();
 

@@ -1,7 +1,8 @@
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { camera } from '../../platform/camera';
 import { documentPicker } from '../../platform/documentPicker';
+import { moveToGeneratedPath } from '../../platform/files';
 import { imagePicker } from '../../platform/imagePicker';
 
 jest.mock('react-native-image-picker', () => ({
@@ -9,6 +10,7 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('@react-native-documents/picker', () => ({
+  keepLocalCopy: jest.fn(),
   pick: jest.fn(),
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   types: {
@@ -18,6 +20,7 @@ jest.mock('@react-native-documents/picker', () => ({
     plainText: 'txt',
   },
 }));
+jest.mock('../../platform/files', () => ({ moveToGeneratedPath: jest.fn() }));
 jest.mock('../../platform/camera', () => ({
   camera: { requestPermission: jest.fn() },
 }));
@@ -27,6 +30,10 @@ const ASSET = { uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpeg' };
 beforeEach(() => {
   jest.resetAllMocks();
   camera.requestPermission.mockResolvedValue('granted');
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: 'file:///My%20Caches/1/spreadsheet' },
+  ]);
+  moveToGeneratedPath.mockResolvedValue('/generated/1/spreadsheet');
 });
 
 test('takePhoto returns a resized photo as an upload file', async () => {
@@ -91,7 +98,7 @@ test('pickSpreadsheet gives a file of unknown type a MIME type', async () => {
     type: ['csv', 'old-csv', 'xlsx', 'xls', 'txt'],
   });
   expect(formDataValue).toEqual({
-    uri: 'content://1',
+    uri: 'file:///generated/1/spreadsheet',
     name: 'a.csv',
     type: 'application/octet-stream',
   });
@@ -105,4 +112,30 @@ test('pickSpreadsheet returns null on cancel and rethrows other errors', async (
   await expect(documentPicker.pickSpreadsheet()).rejects.toThrow(
     'no file manager',
   );
+});
+
+test("pickSpreadsheet returns a copy that outlives the picker's file", async () => {
+  pick.mockResolvedValue([{ uri: 'file:///Inbox/a.csv', name: 'a.csv' }]);
+
+  const file = await documentPicker.pickSpreadsheet();
+
+  expect(keepLocalCopy).toHaveBeenCalledWith({
+    files: [{ uri: 'file:///Inbox/a.csv', fileName: 'spreadsheet' }],
+    destination: 'cachesDirectory',
+  });
+  expect(moveToGeneratedPath).toHaveBeenCalledWith(
+    '/My Caches/1/spreadsheet',
+    'spreadsheet',
+  );
+  expect(file).toMatchObject({
+    uri: 'file:///generated/1/spreadsheet',
+    name: 'a.csv',
+  });
+});
+
+test('pickSpreadsheet rejects when the copy fails', async () => {
+  pick.mockResolvedValue([{ uri: 'content://1', name: 'a.csv' }]);
+  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+
+  await expect(documentPicker.pickSpreadsheet()).rejects.toThrow('ENOSPC');
 });

@@ -14,20 +14,22 @@ export const useFocusedInputScroll = () => {
     offsetRef.current = event.nativeEvent.contentOffset.y;
   }, []);
 
-  const onLayout = useCallback(() => {
+  const onLayout = useCallback(event => {
+    const viewportHeight = event.nativeEvent.layout.height;
     const input = TextInput.State.currentlyFocusedInput?.();
     const scrollView = ref.current?.getNativeScrollRef();
     if (!input || !scrollView) {
       return;
     }
-    scrollView.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-      input.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
-        const hiddenHeight =
-          inputTop + inputHeight + spacing.xl - (viewportTop + viewportHeight);
-        if (hiddenHeight > 0) {
-          scrollView.scrollTo({ y: offsetRef.current + hiddenHeight });
-        }
-      });
+    // The keyboard shrinks every mounted screen; measureLayout calls back only
+    // for an input inside this one. `top` excludes the scroll offset, so the
+    // result is the same if the system has already scrolled.
+    input.measureLayout(scrollView, (_left, top, _width, height) => {
+      const minOffset = top + height + spacing.xl - viewportHeight;
+      // In an input taller than the viewport, the system follows the caret.
+      if (height < viewportHeight && minOffset > offsetRef.current) {
+        scrollView.scrollTo({ y: Math.min(minOffset, top) });
+      }
     });
   }, []);
 

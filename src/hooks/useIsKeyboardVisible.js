@@ -1,12 +1,18 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+// The events that KeyboardAvoidingView uses, so that the layout changes once.
+const [SHOW_EVENT, HIDE_EVENT] =
+  Platform.OS === 'ios'
+    ? ['keyboardWillShow', 'keyboardWillHide']
+    : ['keyboardDidShow', 'keyboardDidHide'];
 
 export const useIsKeyboardVisible = () => {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);

@@ -7,13 +7,15 @@ const DISMISS_VELOCITY = 1;
 
 /**
  * Animates a bottom sheet. Returns `progress` (0 closed, 1 open), `isMounted`
- * (true until the closing animation ends), and `dragOffset` with the
- * `panHandlers` that drive it; a long or fast drag calls `onClose`.
+ * (true until the closing animation ends), `isOpen` (true once the opening
+ * animation ends), and `dragOffset` with the `panHandlers` that drive it; a
+ * long or fast drag calls `onClose`.
  */
 export const useSheetTransition = (isVisible, onClose) => {
   const [progress] = useState(() => new Animated.Value(0));
   const [dragOffset] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isVisible);
+  const [isOpen, setIsOpen] = useState(false);
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
@@ -29,8 +31,9 @@ export const useSheetTransition = (isVisible, onClose) => {
       useNativeDriver: true,
     });
     animation.start(({ finished }) => {
-      if (finished && !isVisible) {
-        setIsMounted(false);
+      if (finished) {
+        setIsOpen(isVisible);
+        setIsMounted(isVisible);
       }
     });
     return () => animation.stop();
@@ -57,5 +60,5 @@ export const useSheetTransition = (isVisible, onClose) => {
     });
   }, [dragOffset, onClose]);
 
-  return { isMounted, progress, dragOffset, panHandlers };
+  return { isMounted, isOpen, progress, dragOffset, panHandlers };
 };

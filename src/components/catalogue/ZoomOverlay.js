@@ -31,7 +31,7 @@ const ZoomOverlay = ({ design, initialIndex, onClose }) => {
       accessibilityLabel={`Photos of ${design.designNo}`}
       onRequestClose={closeOverlay}
     >
-      <View style={styles.overlay} onAccessibilityEscape={closeOverlay}>
+      <View style={styles.overlay}>
         <ZoomViewer
           key={viewerKey}
           uris={uris}

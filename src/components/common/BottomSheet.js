@@ -12,6 +12,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants';
+import { IsSheetOpenContext } from '../../hooks/useAutoFocus';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useSheetTransition } from '../../hooks/useSheetTransition';
 import IconButton from './IconButton';
 import OverlayLayer from './OverlayLayer';
@@ -37,10 +39,9 @@ const BottomSheet = ({
 }) => {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { isMounted, progress, dragOffset, panHandlers } = useSheetTransition(
-    isVisible,
-    onClose,
-  );
+  const inputScrollProps = useFocusedInputScroll();
+  const { isMounted, isOpen, progress, dragOffset, panHandlers } =
+    useSheetTransition(isVisible, onClose);
 
   // A keyboard that was opened on the screen below would cover the sheet.
   useEffect(() => {
@@ -64,6 +65,8 @@ const BottomSheet = ({
         <Pressable tabIndex={-1} style={styles.fill} onPress={onClose} />
       </Animated.View>
       <KeyboardAvoidingView
+        // Otherwise the `closing` style would reparent the sheet's native view.
+        collapsable={false}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         aria-hidden={!isVisible}
@@ -74,7 +77,6 @@ const BottomSheet = ({
         ]}
       >
         <Animated.View
-          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             {
@@ -103,18 +105,21 @@ const BottomSheet = ({
               />
             </View>
           </View>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              style={styles.scrollView}
-              contentContainerStyle={[styles.content, contentStyle]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          <IsSheetOpenContext value={isOpen}>
+            {isScrollable ? (
+              <ScrollView
+                {...inputScrollProps}
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                style={styles.scrollView}
+                contentContainerStyle={[styles.content, contentStyle]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </IsSheetOpenContext>
           <ToastOutlet isActive={isVisible} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

@@ -16,7 +16,7 @@ const ConfirmDialog = ({
   const cancelDialog = () => onClose(false);
   return (
     <OverlayLayer accessibilityLabel={title} onRequestClose={cancelDialog}>
-      <View style={styles.scrim} onAccessibilityEscape={cancelDialog}>
+      <View style={styles.scrim}>
         <View testID="confirm-dialog" style={styles.dialog}>
           <Text role="heading" variant="title">
             {title}

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, toneColors } from '../../constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -25,6 +26,7 @@ const InlineMessage = ({
   style,
 }) => {
   const { fill, text } = toneColors[tone];
+  useAnnouncement(tone === 'error' && message);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
@@ -10,12 +10,15 @@ import {
   sizes,
   spacing,
 } from '../../constants';
+import { useAutoFocus } from '../../hooks/useAutoFocus';
 import Field from './Field';
 import IconButton from './IconButton';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const SECURE_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
+// On iOS these have no return key unless the input names one.
+const NUMBER_PAD_MODES = ['decimal', 'numeric', 'tel'];
 const LABEL_ACTION_HIT_SLOP = { top: 20, bottom: 6, left: 8, right: 8 };
 
 /**
@@ -26,6 +29,7 @@ const LABEL_ACTION_HIT_SLOP = { top: 20, bottom: 6, left: 8, right: 8 };
  * - `prefix` and `suffix` are units inside the box, such as "₹" and "g".
  */
 const TextField = ({
+  ref,
   label,
   accessibilityLabel = label,
   value,
@@ -39,6 +43,8 @@ const TextField = ({
   suffix,
   multiline = false,
   editable = true,
+  autoFocus = false,
+  inputMode,
   onFocus,
   onBlur,
   style,
@@ -47,6 +53,9 @@ const TextField = ({
 }) => {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+  const shouldFocusOnMount = useAutoFocus(inputRef, autoFocus);
 
   const accessory = labelAction ? (
     <Touchable hitSlop={LABEL_ACTION_HIT_SLOP} onPress={labelAction.onPress}>
@@ -78,11 +87,17 @@ const TextField = ({
       >
         {Boolean(prefix) && <Text style={styles.prefix}>{prefix}</Text>}
         <TextInput
+          ref={inputRef}
           aria-label={accessibilityLabel}
           value={value}
           maxLength={maxLength}
           multiline={multiline}
           editable={editable}
+          autoFocus={shouldFocusOnMount}
+          inputMode={inputMode}
+          returnKeyType={
+            NUMBER_PAD_MODES.includes(inputMode) ? 'done' : undefined
+          }
           secureTextEntry={secure && !isRevealed}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.action}

@@ -1,5 +1,6 @@
 import { act, render, screen, within } from '@testing-library/react-native';
 import { Modal, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import {
   BottomSheet,
   OverlayProvider,
@@ -62,6 +63,17 @@ test('on iOS a dialog over a sheet presents no Modal', async () => {
 
   expect(screen.getByText('Discard?')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+});
+
+test("on iOS a sheet has one native root, which takes VoiceOver's escape gesture", () => {
+  const onSheetClose = jest.fn();
+  renderOverlays({ isSheetVisible: true, onSheetClose });
+  const root = screen.UNSAFE_getByType(FullWindowOverlay).props.children;
+
+  root.props.onAccessibilityEscape();
+
+  expect(root.props.collapsable).toBe(false);
+  expect(onSheetClose).toHaveBeenCalledTimes(1);
 });
 
 test("Android's back button closes a sheet", () => {

@@ -7,10 +7,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.accounts.models import User
-from karatline.accounts.service import lock_user
 from karatline.auth.dependencies import AuthenticatedUser
 from karatline.auth.models import AuthSession, PasswordResetCode, ThrottledAttempt
-from karatline.auth.password_changes import confirm_password
+from karatline.auth.password_changes import confirm_password, read_password_hash
+from karatline.auth.sessions import lock_signed_in_user
 from karatline.auth.throttle import Throttle
 from karatline.cart.models import CartLine
 from karatline.database import execute_statement, get_current_time
@@ -65,9 +65,8 @@ def build_erasures(buyer_id: UUID, subject_digests: list[str]) -> list[Delete | 
 async def delete_own_account(
     session: AsyncSession, throttle: Throttle, caller: AuthenticatedUser, password: str
 ) -> None:
-    buyer = await lock_user(session, caller.id)
-    await confirm_password(buyer, password, "password")
-    await erase_buyer(session, throttle, buyer)
+    await confirm_password(password, await read_password_hash(session, caller.id), "password")
+    await erase_buyer(session, throttle, await lock_signed_in_user(session, caller))
 
 
 async def erase_buyer(session: AsyncSession, throttle: Throttle, buyer: User) -> None:

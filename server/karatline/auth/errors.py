@@ -1,4 +1,4 @@
-from karatline.errors import ApiError
+from karatline.errors import ApiError, InvalidFieldsError
 
 BEARER_CHALLENGE = {"WWW-Authenticate": "Bearer"}
 
@@ -25,3 +25,8 @@ class RateLimitedError(ApiError):
         message = f"Too many attempts; retry after {retry_after_seconds} seconds"
         headers = {"Retry-After": str(retry_after_seconds)}
         super().__init__(429, "rate_limited", message, headers=headers)
+
+
+class ResetCodeInvalidError(InvalidFieldsError):
+    def __init__(self) -> None:
+        super().__init__({"code": "This link has expired or has been used"}, "reset_code_invalid")

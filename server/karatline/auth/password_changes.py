@@ -4,18 +4,20 @@ import hashlib
 import logging
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from fastapi import Request
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.accounts.models import User
-from karatline.accounts.service import SELECT_USERS, lock_user
+from karatline.accounts.service import SELECT_USERS
 from karatline.auth.dependencies import AuthenticatedUser, BearerCredentials, get_access_claims
+from karatline.auth.errors import ResetCodeInvalidError
 from karatline.auth.models import AttemptKind, PasswordResetCode
 from karatline.auth.passwords import hash_password, verify_password
 from karatline.auth.schemas import PasswordChange, PasswordReset
-from karatline.auth.sessions import revoke_credentials
+from karatline.auth.sessions import lock_signed_in_user, revoke_credentials
 from karatline.auth.throttle import Throttle, ThrottleDep
 from karatline.database import Database, DatabaseDep, get_current_time
 from karatline.errors import InvalidFieldsError
@@ -49,23 +51,33 @@ async def count_password_attempt(
         await throttle.record_attempt(session, AttemptKind.PASSWORD, str(user_id))
 
 
-async def confirm_password(user: User, password: str, field_name: str) -> None:
-    if not await verify_password(password, user.password_hash):
+async def read_password_hash(session: AsyncSession, user_id: UUID) -> str | None:
+    """Return the hash, or None for a deleted user, and release the session's connection."""
+    user = (await session.exec(SELECT_USERS.where(User.id == user_id))).first()
+    await session.close()
+    return user.password_hash if user else None
+
+
+async def confirm_password(password: str, password_hash: str | None, field_name: str) -> None:
+    if not await verify_password(password, password_hash):
         raise InvalidFieldsError({field_name: "That is not your password"}, "password_incorrect")
 
 
 async def change_password(
     session: AsyncSession, throttle: Throttle, caller: AuthenticatedUser, body: PasswordChange
 ) -> None:
-    user = await lock_user(session, caller.id)
+    current_hash = await read_password_hash(session, caller.id)
     # Setting a temporary password revokes all sessions, so this one was opened with it.
-    if body.current_password is not None or not user.must_change_password:
-        await confirm_password(user, body.current_password or "", "currentPassword")
-    if await verify_password(body.new_password, user.password_hash):
+    if body.current_password is not None or not caller.must_change_password:
+        await confirm_password(body.current_password or "", current_hash, "currentPassword")
+    if await verify_password(body.new_password, current_hash):
         raise InvalidFieldsError(
             {"newPassword": "Choose a password different from the current one"}
         )
-    await set_password(session, throttle, user, body.new_password)
+    new_hash = await hash_password(body.new_password)
+
+    user = await lock_signed_in_user(session, caller)
+    await set_password_hash(session, throttle, user, new_hash)
     await revoke_credentials(session, user, kept_session_id=caller.session_id)
 
 
@@ -74,22 +86,26 @@ async def reset_password(session: AsyncSession, throttle: Throttle, body: Passwo
         PasswordResetCode.code_digest == compute_code_digest(body.code),
         PasswordResetCode.expires_at > get_current_time(),
     )
+    if (await session.exec(code_owner_id)).first() is None:
+        raise ResetCodeInvalidError
+    await session.close()
+    new_hash = await hash_password(body.new_password)
+
     result = await session.exec(
         SELECT_USERS.where(col(User.id).in_(code_owner_id), col(User.active)).with_for_update()
     )
     user = result.first()
     # The code is read again under the lock, because a parallel request may have used it.
     if user is None or (await session.exec(code_owner_id)).first() is None:
-        message = "This link has expired or has been used"
-        raise InvalidFieldsError({"code": message}, "reset_code_invalid")
-    await set_password(session, throttle, user, body.new_password)
+        raise ResetCodeInvalidError
+    await set_password_hash(session, throttle, user, new_hash)
     await revoke_credentials(session, user)
 
 
-async def set_password(
-    session: AsyncSession, throttle: Throttle, user: User, password: str
+async def set_password_hash(
+    session: AsyncSession, throttle: Throttle, user: User, password_hash: str
 ) -> None:
-    user.password_hash = await hash_password(password)
+    user.password_hash = password_hash
     user.must_change_password = False
     await throttle.clear_user_attempts(session, user)
 

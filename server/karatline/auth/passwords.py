@@ -1,10 +1,15 @@
-"""Password rules and hashing. bcrypt is slow by design, so it runs off the event loop."""
+"""Password rules and hashing. bcrypt is slow by design, so it runs off the event loop.
 
+Close the request's session before hashing, so that no connection or row lock waits for the result.
+"""
+
+import asyncio
 import secrets
-from typing import Annotated
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import Annotated, TypeVar
 
 import bcrypt
-from fastapi.concurrency import run_in_threadpool
 from pydantic import AfterValidator, BeforeValidator, WithJsonSchema
 
 from karatline.schemas import reject_unstorable_text
@@ -14,6 +19,11 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_BYTES = 72
 # Omits 0, 1, i, l and o, which are confused when a password is read out or copied by hand.
 TEMPORARY_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
+
+ResultT = TypeVar("ResultT")
+
+# In the shared thread pool, a burst of sign-ins would take every core and delay every image.
+hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password-hashing")
 
 
 def check_password_length(password: str) -> str:
@@ -41,9 +51,13 @@ def generate_temporary_password() -> str:
     )
 
 
+async def run_bcrypt(function: Callable[..., ResultT], *arguments: bytes) -> ResultT:
+    return await asyncio.get_running_loop().run_in_executor(hashing_executor, function, *arguments)
+
+
 async def hash_password(password: str) -> str:
     salt = bcrypt.gensalt(BCRYPT_ROUNDS)
-    return (await run_in_threadpool(bcrypt.hashpw, password.encode(), salt)).decode()
+    return (await run_bcrypt(bcrypt.hashpw, password.encode(), salt)).decode()
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
@@ -54,4 +68,4 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
     if password_hash is None:
         await hash_password(password)
         return False
-    return await run_in_threadpool(bcrypt.checkpw, password_bytes, password_hash.encode())
+    return await run_bcrypt(bcrypt.checkpw, password_bytes, password_hash.encode())

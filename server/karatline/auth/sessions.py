@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from karatline.accounts.models import User
 from karatline.accounts.service import lock_user
 from karatline.auth.dependencies import AuthenticatedUser
+from karatline.auth.errors import InvalidTokenError
 from karatline.auth.models import AuthSession, PasswordResetCode
 from karatline.auth.schemas import DeviceSession
 from karatline.auth.tokens import REFRESH_TOKEN_LIFETIME
@@ -36,6 +37,14 @@ async def list_sessions(session: AsyncSession, user: AuthenticatedUser) -> list[
     ]
 
 
+async def lock_signed_in_user(session: AsyncSession, caller: AuthenticatedUser) -> User:
+    """Lock the caller's row, unless their session has been revoked since it was authenticated."""
+    user = await lock_user(session, caller.id)
+    if await session.get(AuthSession, caller.session_id) is None:
+        raise InvalidTokenError
+    return user
+
+
 async def revoke_session(session: AsyncSession, user_id: UUID, session_id: UUID) -> None:
     user = await lock_user(session, user_id)
     result = await session.exec(
@@ -50,7 +59,7 @@ async def revoke_session(session: AsyncSession, user_id: UUID, session_id: UUID)
 
 
 async def revoke_other_sessions(session: AsyncSession, user: AuthenticatedUser) -> None:
-    await revoke_credentials(session, await lock_user(session, user.id), user.session_id)
+    await revoke_credentials(session, await lock_signed_in_user(session, user), user.session_id)
 
 
 async def revoke_credentials(

@@ -1,5 +1,4 @@
 import asyncio
-import re
 from datetime import timedelta
 
 from httpx import AsyncClient, Response
@@ -8,15 +7,9 @@ from sqlmodel import select, update
 from karatline.auth.models import PasswordResetCode
 from karatline.database import Database, get_current_time
 from tests.support.recorders import RecordingMailer
-from tests.support.users import CreateUser, SignedInUser, log_in
+from tests.support.users import CreateUser, SignedInUser, log_in, request_reset_code
 
 NEW_PASSWORD = "a new password"
-
-
-async def request_code(client: AsyncClient, mailer: RecordingMailer, email: str) -> str:
-    await client.post("/auth/forgot", json={"email": email})
-    pattern = r"https://karatline\.test/reset-password#code=(\S+)"
-    return str(re.findall(pattern, mailer.mails[-1].text)[0])
 
 
 async def reset(client: AsyncClient, code: str, password: str = NEW_PASSWORD) -> Response:
@@ -26,7 +19,7 @@ async def reset(client: AsyncClient, code: str, password: str = NEW_PASSWORD) ->
 async def test_reset_sets_the_password_and_revokes_all_sessions(
     client: AsyncClient, mailer: RecordingMailer, buyer: SignedInUser
 ) -> None:
-    code = await request_code(client, mailer, f"{buyer.user.email.upper()} ")
+    code = await request_reset_code(client, mailer, f"{buyer.user.email.upper()} ")
 
     await reset(client, code)
 
@@ -53,7 +46,7 @@ async def test_response_is_the_same_whether_or_not_a_mail_is_sent(
 async def test_code_works_once_among_parallel_requests(
     client: AsyncClient, mailer: RecordingMailer, buyer: SignedInUser
 ) -> None:
-    code = await request_code(client, mailer, buyer.user.email)
+    code = await request_reset_code(client, mailer, buyer.user.email)
 
     responses = await asyncio.gather(*(reset(client, code) for _ in range(4)))
 
@@ -63,7 +56,7 @@ async def test_code_works_once_among_parallel_requests(
 async def test_code_is_stored_hashed_and_expires_after_30_minutes(
     client: AsyncClient, mailer: RecordingMailer, buyer: SignedInUser, database: Database
 ) -> None:
-    code = await request_code(client, mailer, buyer.user.email)
+    code = await request_reset_code(client, mailer, buyer.user.email)
     async with database.begin_transaction() as session:
         stored = (await session.exec(select(PasswordResetCode))).one()
         expires_at = stored.expires_at - timedelta(minutes=30)
@@ -77,7 +70,7 @@ async def test_code_is_stored_hashed_and_expires_after_30_minutes(
 async def test_refused_password_does_not_use_the_code(
     client: AsyncClient, mailer: RecordingMailer, buyer: SignedInUser
 ) -> None:
-    code = await request_code(client, mailer, buyer.user.email)
+    code = await request_reset_code(client, mailer, buyer.user.email)
 
     refusal = await reset(client, code, "x" * 80)
 
@@ -88,7 +81,7 @@ async def test_refused_password_does_not_use_the_code(
 async def test_email_change_revokes_the_code(
     client: AsyncClient, mailer: RecordingMailer, buyer: SignedInUser, admin: SignedInUser
 ) -> None:
-    code = await request_code(client, mailer, buyer.user.email)
+    code = await request_reset_code(client, mailer, buyer.user.email)
 
     await admin.client.patch(f"/buyers/{buyer.id}", json={"email": "new@example.com"})
 
@@ -112,6 +105,6 @@ async def test_reset_lifts_the_login_limit(
     for _ in range(10):
         await log_in(client, buyer.user.email, "wrong")
 
-    await reset(client, await request_code(client, mailer, buyer.user.email))
+    await reset(client, await request_reset_code(client, mailer, buyer.user.email))
 
     assert (await log_in(client, buyer.user.email, NEW_PASSWORD)).status_code == 200

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any
@@ -11,6 +12,7 @@ from karatline.auth.passwords import hash_password
 from karatline.auth.tokens import create_access_token
 from karatline.database import Database
 from karatline.settings import Settings
+from tests.support.recorders import RecordingMailer
 
 PASSWORD = "correct horse battery"
 
@@ -59,3 +61,9 @@ async def log_in(
 
 def get_bearer_header(token_response: Response) -> dict[str, str]:
     return {"Authorization": f"Bearer {token_response.json()['accessToken']}"}
+
+
+async def request_reset_code(client: AsyncClient, mailer: RecordingMailer, email: str) -> str:
+    await client.post("/auth/forgot", json={"email": email})
+    pattern = r"https://karatline\.test/reset-password#code=(\S+)"
+    return str(re.findall(pattern, mailer.mails[-1].text)[0])

@@ -31,6 +31,10 @@ from karatline.settings import DatabaseSettings
 
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# A frozen or unreachable process keeps its row locks, and each request that waits for one keeps
+# a pooled connection. These end the waits, and then the abandoned transaction.
+LOCK_TIMEOUT = "10s"
+IDLE_TRANSACTION_TIMEOUT = "60s"
 # Building a statement and its SQLAlchemy cache key costs more than running most of ours, so a
 # function that builds one for a hot path keeps this many.
 STATEMENT_CACHE_SIZE = 256
@@ -53,8 +57,13 @@ class Database:
             pool_timeout=POOL_TIMEOUT_SECONDS,
             # Bound values include contact details, which must stay out of logged exceptions.
             hide_parameters=True,
-            # Prepared statements switch to generic plans, which ignore the search indexes.
-            connect_args={"prepare_threshold": None, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args={
+                # Prepared statements switch to generic plans, which ignore the search indexes.
+                "prepare_threshold": None,
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "options": f"-c lock_timeout={LOCK_TIMEOUT} "
+                f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}",
+            },
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 

@@ -124,5 +124,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(database_errors.OperationalError)(handle_database_outage)
+    # The type of an expired idle transaction, and of a write to a read-only standby.
+    app.exception_handler(database_errors.InternalError)(handle_database_outage)
     app.exception_handler(database_errors.TimeoutError)(handle_database_outage)
     app.exception_handler(Exception)(handle_unexpected_error)

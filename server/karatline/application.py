@@ -8,7 +8,7 @@ from fastapi import FastAPI
 from karatline.account_data.router import router as account_data_router
 from karatline.accounts.router import router as accounts_router
 from karatline.auth.router import router as auth_router
-from karatline.body_limit import BodyLimitMiddleware
+from karatline.body_limit import MAX_FORM_PART_COUNT, BodyLimitMiddleware
 from karatline.cache_control import NoStoreMiddleware
 from karatline.cart.router import router as cart_router
 from karatline.catalogue.router import router as catalogue_router
@@ -63,6 +63,8 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third party.
         docs=None,
+        # Each part can keep 1 MB in memory, and the default allows 2,000 parts.
+        form_limits={"max_files": MAX_FORM_PART_COUNT, "max_fields": MAX_FORM_PART_COUNT},
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)

@@ -11,6 +11,8 @@ MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = MEGABYTE
 MAX_FILE_BYTES = 20 * MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# Above the 8 images of an upload, so that a few too many get a field error with that limit.
+MAX_FORM_PART_COUNT = 16
 MAX_UPLOAD_BYTES_BY_PATH = {
     "/media": 8 * MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
     "/search/photo": MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,

@@ -20,7 +20,7 @@ IMAGE_QUALITY = 88
 THUMBNAIL_DIMENSION = 480
 THUMBNAIL_QUALITY = 82
 
-# A 60-megapixel PNG or WebP takes over 500 MB to convert, so the worker count bounds memory.
+# The worker count bounds the memory and the cores that uploads take.
 conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image-conversion")
 
 

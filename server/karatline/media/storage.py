@@ -1,5 +1,7 @@
 """Where the files of an image URL are in the media directory."""
 
+import asyncio
+import os
 from pathlib import Path
 from uuid import uuid4
 
@@ -31,4 +33,7 @@ async def write_file(path: Path, data: bytes) -> None:
     temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
     async with aiofiles.open(temporary_path, "wb") as file:
         await file.write(data)
+        # Otherwise a power failure can leave an empty file, which no later upload replaces.
+        await file.flush()
+        await asyncio.to_thread(os.fsync, file.fileno())
     await aiofiles.os.replace(temporary_path, path)

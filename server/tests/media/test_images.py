@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
 from karatline.errors import ApiError
+from karatline.media import images
 from karatline.media.errors import ImageInvalidError, ImageResolutionError
 from karatline.media.images import BACKGROUND_COLOR, decode_image
 from tests.support.images import encode_image
@@ -99,3 +100,21 @@ def test_damaged_file_is_decoded_or_refused(image_format: str, changes: dict[int
         outcome = error.status_code
 
     assert outcome in ("RGB", 422)
+
+
+@pytest.mark.parametrize(("large_pixel_count", "is_exclusive"), [(48 * 32, False), (48, True)])
+def test_only_large_images_are_decoded_one_at_a_time(
+    monkeypatch: pytest.MonkeyPatch, large_pixel_count: int, is_exclusive: bool
+) -> None:
+    lock_states = []
+
+    def record_lock_state(image: Image.Image) -> Image.Image:
+        lock_states.append(images._large_image_lock.locked())
+        return image
+
+    monkeypatch.setattr(images, "LARGE_PIXEL_COUNT", large_pixel_count)
+    monkeypatch.setattr(images, "_normalize_mode", record_lock_state)
+
+    decode_image(encode_image(GRADIENT), 100)
+
+    assert lock_states == [is_exclusive]

@@ -1,10 +1,13 @@
 import io
+import os
+from pathlib import Path
 
 import pytest
 from httpx import AsyncClient
 from PIL import ExifTags, Image
 
-from karatline.body_limit import MAX_FILE_BYTES
+from karatline.body_limit import MAX_FILE_BYTES, MAX_FORM_PART_COUNT
+from karatline.media.storage import write_file
 from tests.support.images import encode_image, upload_files, upload_image
 from tests.support.users import SignedInUser
 
@@ -71,7 +74,7 @@ async def test_only_stored_images_are_served(
     response = await client.get(f"/media/{file_name}")
 
     assert response.status_code == expected
-    assert "Cache-Control" not in response.headers
+    assert response.headers["Cache-Control"] == "no-store"
 
 
 async def test_invalid_file_is_named(admin: SignedInUser) -> None:
@@ -85,6 +88,30 @@ async def test_nine_files_are_refused(admin: SignedInUser) -> None:
     response = await upload_files(admin.client, *[encode_image(PHOTO)] * 9)
 
     assert "at most 8" in response.json()["fields"]["files"]
+
+
+@pytest.mark.parametrize("file_name", ["photo.jpg", None], ids=["files", "fields"])
+async def test_parsing_stops_at_the_part_limit(admin: SignedInUser, file_name: str | None) -> None:
+    parts = [("files", (file_name, b"a"))] * (MAX_FORM_PART_COUNT + 1)
+
+    response = await admin.client.post("/media", files=parts)
+
+    assert response.status_code == 400
+    assert str(MAX_FORM_PART_COUNT) in response.json()["message"]
+
+
+async def test_file_reaches_the_disk_before_it_gets_its_name(
+    tmp_path: Path, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    path = tmp_path / "photo.jpg"
+    states_at_sync = []
+    monkeypatch.setattr(
+        os, "fsync", lambda file: states_at_sync.append((os.fstat(file).st_size, path.exists()))
+    )
+
+    await write_file(path, b"data")
+
+    assert states_at_sync == [(4, False)]
 
 
 async def test_oversized_file_is_refused(admin: SignedInUser) -> None:

@@ -5,7 +5,8 @@ const ZERO_CODE_POINTS = [
 ];
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const KEYCAP_NUMBER = /^((?:\d\ufe0f?\u20e3)+)/gm;
-const EMOJI = /[\ud800-\udfff\u2600-\u27bf\u2b00-\u2bff]|\ufe0f/g;
+// The cross mark (U+274C) stays: it may cancel a line, or stand for "times".
+const EMOJI = /[\ud800-\udfff\u2600-\u274b\u274d-\u27bf\u2b00-\u2bff]|\ufe0f/g;
 const CHAT_EMPHASIS = /(^|\s)([*_])(\S|\S[^*_\n]*\S)\2(?=[\s,]|$)/gm;
 
 const convertDigit = character => {

@@ -60,6 +60,33 @@ const listLayouts = (values, isEach) => {
   return layouts;
 };
 
+const FINENESS_MARKS = ['585', '750', '916', '925', '999'];
+// Ring sizes and chain lengths go up in steps of at most 2.
+const SIZE_STEP = 2;
+
+const resemblesSize = (text, sizes) => {
+  const wholeSizes = sizes.map(getSizeKey).map(Number).filter(Number.isInteger);
+  return (
+    Number(text) >= Math.min(...wholeSizes) &&
+    Number(text) <= Math.max(...wholeSizes) + SIZE_STEP
+  );
+};
+
+/**
+ * Tells whether an unlabelled number may be something other than a quantity: a
+ * size that the design lacks ("size 12, 13"), a fineness mark, or part of a
+ * phrase ("deliver in 10 days").
+ */
+const isAmbiguousQuantity = (
+  { text, role, followsOperator, followsWord },
+  design,
+) =>
+  role === null &&
+  !followsOperator &&
+  (followsWord ||
+    FINENESS_MARKS.includes(text) ||
+    resemblesSize(text, design.sizes));
+
 const listLabelledReadings = ({ values, isEach }, design) => {
   const defaultSize = design.sizes.length === 1 ? design.sizes[0] : null;
   const readings = listLayouts(values, isEach)
@@ -71,6 +98,9 @@ const listLabelledReadings = ({ values, isEach }, design) => {
     )
     .map(({ pairs, isConventional }) => ({
       isConventional,
+      hasAmbiguousQuantity: pairs.some(
+        ([, qty]) => qty && isAmbiguousQuantity(qty, design),
+      ),
       items: pairs.map(([size, qty]) => ({
         size: size ? findSize(size.text, design.sizes) : defaultSize,
         qty: qty ? Number(qty.text) * qty.multiplier : null,
@@ -91,8 +121,9 @@ const doubleReading = reading => ({
 
 /**
  * Returns the plausible readings of tokenised `details`, as `{items,
- * isConventional}`. An item is `{size, qty}`, with null for what is not stated.
- * A size that the design lacks appears only when no reading avoids it.
+ * isConventional, hasAmbiguousQuantity}`. An item is `{size, qty}`, with null
+ * for what is not stated. A size that the design lacks appears only when no
+ * reading avoids it.
  */
 export const listReadings = (details, design) => {
   const readings = listLabelledReadings(details, design);

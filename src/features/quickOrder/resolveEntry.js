@@ -5,6 +5,8 @@ import { splitRemark } from './splitList';
 import { tokeniseDetails } from './tokenise';
 
 const BARE_NUMBER = /^\s*\d+[\s,;|:-]*$/;
+// "14:30", "16/01" and "500/-" also read as sizes and quantities.
+const TIME_DATE_OR_PRICE = /\b\d{1,2}:[0-5]\d\b|\b\d{1,2}[/-]0\d\b|\d ?\/[-=]/;
 const TOTAL_ROW = /^[\s,;|]*(grand |sub ?)?total\b/i;
 
 /** Reads the sizes and quantities on both sides of the design number. */
@@ -52,7 +54,14 @@ export const resolveEntry = (text, designsByCode) => {
   const { details, isUncertain } = readDetails(body, match);
   const readings = listReadings(details, match.design);
   const isCertain =
-    readings.length === 1 && readings[0].isConventional && !isUncertain;
+    readings.length === 1 &&
+    readings[0].isConventional &&
+    !readings[0].hasAmbiguousQuantity &&
+    !details.hasUnusedDozen &&
+    !TIME_DATE_OR_PRICE.test(
+      `${body.slice(0, match.start)} ${body.slice(match.end)}`,
+    ) &&
+    !isUncertain;
   const order = {
     text,
     design: match.design,

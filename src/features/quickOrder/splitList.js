@@ -19,6 +19,7 @@ const CHAT_PREFIX = createPattern(
 );
 const LIST_MARKER = /^(?:[-*•·◦▪●○>]+|\(?\d{1,3}(?:\.?\)|\.(?!\d)))\s*/;
 const REMARK_START = createPattern(`\\b(?:${REMARK_LABEL}) ?:`);
+const REMARK_ROW = createPattern(`^(?:${REMARK_LABEL}) ?:`);
 const NEXT_DESIGN = createPattern(
   `\\s?(?:[,;&+]|\\band\\b)\\s?(?!(?:x|${SIZE_LABEL}|${QUANTITY_LABEL})\\d|(?:${SIZE_LABEL}|${QUANTITY_LABEL})-)(?=[a-z]+-?\\d)`,
 );
@@ -60,11 +61,12 @@ const splitDesigns = line => {
   return entries.filter(Boolean);
 };
 
-const continuesEntry = (line, entry = '') =>
+const isDetailRow = line =>
   (SIZE_ROW.test(line) || QUANTITY_ROW.test(line)) &&
-  !DESIGN_NUMBER.test(
-    line.replace(createPattern(`x|${SIZE_LABEL}`, 'g'), ''),
-  ) &&
+  !DESIGN_NUMBER.test(line.replace(createPattern(`x|${SIZE_LABEL}`, 'g'), ''));
+
+const continuesEntry = (line, entry = '') =>
+  (isDetailRow(line) || REMARK_ROW.test(line)) &&
   DESIGN_NUMBER.test(entry) &&
   !REMARK_START.test(entry);
 

@@ -1,4 +1,5 @@
 import {
+  COUNT_UNIT,
   createPattern,
   INCH_UNIT,
   NUMBER,
@@ -21,7 +22,12 @@ const SIZE_HEADING = createPattern(`^(\\w+ )?(${SIZE_LABEL})$`);
 const QUANTITY_HEADING = createPattern(
   `^(order |no\\.? of )?(${QUANTITY_LABEL}|${PIECE_UNIT})$`,
 );
-const REMARK_HEADING = createPattern(`^(${REMARK_LABEL})$`);
+const REMARK_HEADING = createPattern(
+  `^(\\w+ )?(${REMARK_LABEL}|instructions?|colou?r|tone|finish|polish)$`,
+);
+const UNIT_HEADING = /^(units?|uom)$/i;
+const PURITY_HEADING = /^(purity|karat|kt)$/i;
+const UNIT_CELL = createPattern(`^(${COUNT_UNIT})\\.?$`);
 const MATRIX_HEADING = createPattern(
   `^(?:(?:${SIZE_LABEL}) ?)?(${NUMBER}(?: ?(?:${INCH_UNIT}))?)$`,
 );
@@ -78,13 +84,22 @@ export const labelRow = (line, { delimiter, headings, designIndex }) => {
   const matrixParts = labelCells(MATRIX_HEADING, (cell, [, size]) =>
     cell === '0' ? [] : `size ${size} x ${cell}`,
   );
+  const remark = labelCells(REMARK_HEADING, cell => cell).join(', ');
   return [
     cells[designIndex],
     ...labelCells(SIZE_HEADING, cell => `size ${cell}`),
     // Beside one column per size, a quantity column holds the row's total.
     ...(matrixParts.length > 0
       ? [matrixParts.join(', ')]
-      : labelCells(QUANTITY_HEADING, cell => `x ${cell}`)),
-    ...labelCells(REMARK_HEADING, cell => `remark: ${cell}`),
+      : labelCells(QUANTITY_HEADING, cell =>
+          UNIT_CELL.test(cell) ? [] : `x ${cell}`,
+        )),
+    ...labelCells(UNIT_HEADING, cell => (UNIT_CELL.test(cell) ? cell : [])),
+    // A purity other than the design's becomes a question.
+    ...labelCells(PURITY_HEADING, cell => {
+      const [, karat] = cell.match(/^(\d{1,2}) ?(?:kt?)?$/i) ?? [];
+      return karat ? `${karat}K` : [];
+    }),
+    ...(remark ? [`remark: ${remark}`] : []),
   ].join(' ');
 };

@@ -1,4 +1,5 @@
 import escapeRegExp from 'lodash/escapeRegExp';
+import memoize from 'lodash/memoize';
 import {
   COUNT_UNIT,
   createPattern,
@@ -16,6 +17,8 @@ import {
 const WORD_END = '(?![a-z])';
 const TOKEN_PATTERNS = [
   ['word', `${NUMBER} ?(?:${WEIGHT_OR_PURITY_UNIT})${WORD_END}`],
+  // Each of these words is a filler on its own.
+  ['word', `no (?:need|order|more)${WORD_END}`],
   ['space', `(?:one|free) size${WORD_END}|size (?:one size|free)${WORD_END}`],
   ['size', `${NUMBER} ?(?:${INCH_UNIT})${WORD_END}(?! size)`],
   ['number', NUMBER],
@@ -34,8 +37,9 @@ const DOZEN = createPattern(`^(?:${DOZEN_UNIT})$`);
 const PLAIN_NUMBER = createPattern(`^${NUMBER}$`);
 
 /** Returns a pattern for the design's own name, or for a size such as "XL". */
-const createLiteralPattern = text =>
-  createPattern(`^${escapeRegExp(text)}(?![a-z\\d])`);
+const createLiteralPattern = memoize(text =>
+  createPattern(`^${escapeRegExp(text)}(?![a-z\\d])`),
+);
 
 const splitTokens = (text, design) => {
   const patterns = [
@@ -94,8 +98,8 @@ const getRole = (tokens, index) => {
 
 /**
  * Reads the text around a design number. Returns its `values`, as `{text, role,
- * followsOperator, followsDash, multiplier}`, the `unknownWords`, the
- * `repeatMarker`, and the flags `isEach` and `isInPairs`.
+ * followsOperator, followsDash, followsWord, multiplier}`, the `unknownWords`,
+ * the `repeatMarker`, and the flags `isEach`, `isInPairs` and `hasUnusedDozen`.
  */
 export const tokeniseDetails = (text, design) => {
   const tokens = splitTokens(text, design)
@@ -115,6 +119,7 @@ export const tokeniseDetails = (text, design) => {
             role: getRole(tokens, index),
             followsOperator: tokens[index - 1]?.type === 'operator',
             followsDash: token.followsDash,
+            followsWord: tokens[index - 1]?.type === 'word',
             multiplier: DOZEN.test(tokens[index + 1]?.text ?? '') ? 12 : 1,
           }
         : [],
@@ -123,5 +128,8 @@ export const tokeniseDetails = (text, design) => {
     isEach: filterTexts('each').length > 0,
     repeatMarker: filterTexts('repeat')[0]?.toLowerCase(),
     isInPairs: filterTexts('unit').some(unit => PAIR.test(unit)),
+    hasUnusedDozen: tokens.some(
+      (token, index) => DOZEN.test(token.text) && !isValue(tokens[index - 1]),
+    ),
   };
 };

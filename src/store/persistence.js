@@ -25,23 +25,30 @@ export const saveState =
       selectPersistedState(getState()),
     );
 
-/** Saves the signed-in account's state after every change to it. */
+/**
+ * Saves the signed-in account's state after every change to it. The actions of
+ * one synchronous run are one write, so a killed app keeps all or none of them.
+ */
 export const persistStore = store => {
   let previousState = null;
-  store.subscribe(() => {
+
+  const reportStatus = hasStorageFailed => {
+    if (hasStorageFailed !== store.getState().syncStatus.hasStorageFailed) {
+      store.dispatch(storageStatusChanged(hasStorageFailed));
+    }
+  };
+
+  const saveChanges = () => {
     const state = selectPersistedState(store.getState());
     if (!state.session.user || shallowEqual(state, previousState)) {
       return;
     }
     previousState = state;
-    const reportStatus = hasStorageFailed => {
-      if (hasStorageFailed !== store.getState().syncStatus.hasStorageFailed) {
-        store.dispatch(storageStatusChanged(hasStorageFailed));
-      }
-    };
     store.dispatch(saveState()).then(
       () => reportStatus(false),
       () => reportStatus(true),
     );
-  });
+  };
+
+  store.subscribe(() => Promise.resolve().then(saveChanges));
 };

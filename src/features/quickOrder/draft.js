@@ -25,7 +25,6 @@ export const moveRowsToCart = (rows, text) => (dispatch, getState) => {
   if (selectDraft(getState()) !== text) {
     return false;
   }
-  // The draft is saved first, so an interruption cannot add a line twice.
   dispatch(setDraft(getUnresolvedText(rows)));
   dispatch(addToCart(getReadyItems(rows)));
   return true;

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
 import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
-import { sumDecimals } from '../../features/pricing/pricing';
+import { sumAmounts } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { formatCount } from '../../utils/format';
 import LineRemarks, { describeRemarks } from '../cart/LineRemarks';
@@ -19,9 +19,7 @@ const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
   const [{ design, lineAmount }] = lines;
   const errorCode = lines.find(line => line.errorCode)?.errorCode;
   const amount =
-    lineAmount === null
-      ? null
-      : sumDecimals(lines.map(line => line.lineAmount));
+    lineAmount === null ? null : sumAmounts(lines.map(line => line.lineAmount));
 
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={!isLast && styles.joined}>

@@ -25,8 +25,13 @@ export const calculateLineAmount = ({
 export const calculateLineWeight = (qty, weight) =>
   Big(weight).times(qty).toNumber();
 
-export const sumDecimals = values =>
-  values.reduce((sum, value) => sum.plus(value), Big(0)).toNumber();
+// Amounts have 2 places and weights 3, so sums in integer minor units are exact,
+// and many times faster than big.js.
+const AMOUNT_SCALE = 100;
+const WEIGHT_SCALE = 1000;
+
+export const sumAmounts = amounts =>
+  sumBy(amounts, amount => Math.round(amount * AMOUNT_SCALE)) / AMOUNT_SCALE;
 
 /**
  * Sums lines of `{qty, grossWeight, netWeight, lineAmount}`, whose weights are
@@ -38,13 +43,14 @@ export const calculateTotals = lines => {
     .map(line => line.lineAmount)
     .filter(amount => amount !== null);
   const sumWeights = field =>
-    sumDecimals(lines.map(line => Big(line[field]).times(line.qty)));
+    sumBy(lines, line => Math.round(line[field] * WEIGHT_SCALE) * line.qty) /
+    WEIGHT_SCALE;
   return {
     totalPieces: sumBy(lines, 'qty'),
     totalGross: sumWeights('grossWeight'),
     totalNet: sumWeights('netWeight'),
     totalAmount:
-      lines.length > 0 && amounts.length === 0 ? null : sumDecimals(amounts),
+      lines.length > 0 && amounts.length === 0 ? null : sumAmounts(amounts),
   };
 };
 

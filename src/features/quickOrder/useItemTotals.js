@@ -1,7 +1,11 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRates } from '../cart/cartSelectors';
 import { calculateTotals, priceDesign } from '../pricing/pricing';
+
+// A keystroke changes one item, so the others are not priced again.
+const priceItem = weakMapMemoize(priceDesign);
 
 /** Returns the totals of `items` of `{design, qty}` at the last known rates. */
 export const useItemTotals = items => {
@@ -9,7 +13,7 @@ export const useItemTotals = items => {
   return useMemo(
     () =>
       calculateTotals(
-        items.map(({ design, qty }) => priceDesign(design, qty, rates)),
+        items.map(({ design, qty }) => priceItem(design, qty, rates)),
       ),
     [items, rates],
   );

@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { colors, spacing } from '../../constants';
 import { createQuotationPdf } from '../../features/quotation/createQuotationPdf';
 import { useQuotationExport } from '../../features/quotation/useQuotationExport';
@@ -18,6 +19,7 @@ const AT_COST_MESSAGE =
 
 /** A screen with the PDF of `quotation`, Save and Share. `children` go above it. */
 const QuotationPreview = ({ quotation, right, children }) => {
+  const dispatch = useDispatch();
   const platform = usePlatform();
   const getMediaUrl = useMediaUrl();
   const {
@@ -26,8 +28,8 @@ const QuotationPreview = ({ quotation, right, children }) => {
     retry,
   } = useTask(
     useCallback(
-      () => createQuotationPdf(quotation, platform, getMediaUrl),
-      [quotation, platform, getMediaUrl],
+      () => dispatch(createQuotationPdf(quotation, getMediaUrl)),
+      [dispatch, quotation, getMediaUrl],
     ),
   );
   const [unreadablePdf, setUnreadablePdf] = useState(null);

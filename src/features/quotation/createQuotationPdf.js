@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
+import { selectUser } from '../session/sessionSlice';
 import { renderQuotationHtml } from './quotationHtml';
 
 const MAX_CONCURRENT_DOWNLOADS = 12;
@@ -21,16 +22,27 @@ const loadThumbnails = async (urls, fetchThumbnail) => {
  * Writes the PDF of `quotation`, and resolves to `{path, hasAllThumbnails}`.
  * Media URLs are immutable, so the same record gives the same document.
  */
-export const createQuotationPdf = async (quotation, platform, getMediaUrl) => {
-  const urls = uniq(quotation.snapshot.map(line => line.thumbnailUrl)).filter(
-    Boolean,
-  );
-  const thumbnailsByUrl = await loadThumbnails(urls, url =>
-    platform.files.fetchDataUri(getMediaUrl(url)),
-  );
-  const path = await platform.pdf.createPdf({
-    html: renderQuotationHtml(quotation, thumbnailsByUrl),
-    fileName: `Quotation-${quotation.quoteNo}`,
-  });
-  return { path, hasAllThumbnails: thumbnailsByUrl.size === urls.length };
-};
+export const createQuotationPdf =
+  (quotation, getMediaUrl) =>
+  async (dispatch, getState, { platform }) => {
+    // Sign-out deletes the generated files, but not one that is written later.
+    const requireSession = async () => {
+      if (selectUser(getState())?.id !== quotation.userId) {
+        await platform.files.deleteGeneratedFiles();
+        throw new Error(`The session of user ${quotation.userId} has ended.`);
+      }
+    };
+    const urls = uniq(quotation.snapshot.map(line => line.thumbnailUrl)).filter(
+      Boolean,
+    );
+    const thumbnailsByUrl = await loadThumbnails(urls, url =>
+      platform.files.fetchDataUri(getMediaUrl(url)),
+    );
+    await requireSession();
+    const path = await platform.pdf.createPdf({
+      html: renderQuotationHtml(quotation, thumbnailsByUrl),
+      fileName: `Quotation-${quotation.quoteNo}`,
+    });
+    await requireSession();
+    return { path, hasAllThumbnails: thumbnailsByUrl.size === urls.length };
+  };

@@ -189,3 +189,31 @@ describe('in showroom mode', () => {
     expect(screen.queryByText(/markup/i)).toBeNull();
   });
 });
+
+test.each([
+  ['files', 'fetchDataUri'],
+  ['pdf', 'createPdf'],
+])(
+  'no file outlives a session that ends during %s.%s',
+  async (moduleName, functionName) => {
+    const platform = createFakePlatform();
+    let resolveCall;
+    platform[moduleName][functionName].mockReturnValue(
+      new Promise(resolve => {
+        resolveCall = resolve;
+      }),
+    );
+    const { server } = await openQuotation({ platform });
+    server.buyer.active = false;
+    await setIsOnline(false);
+    await setIsOnline(true);
+    platform.pdf.createPdf.mockClear();
+    platform.files.deleteGeneratedFiles.mockClear();
+
+    resolveCall('result');
+    await advanceTime();
+
+    expect(platform.pdf.createPdf).not.toHaveBeenCalled();
+    expect(platform.files.deleteGeneratedFiles).toHaveBeenCalledTimes(1);
+  },
+);

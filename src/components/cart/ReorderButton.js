@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { reorder } from '../../features/cart/reorder';
+import { selectIsReordering } from '../../features/sync/syncStatusSlice';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { getErrorMessage } from '../../utils/errors';
 import { formatCount } from '../../utils/format';
@@ -13,12 +13,14 @@ const ReorderButton = ({ order, ...buttonProps }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
-  const [isLoading, setIsLoading] = useState(false);
+  const isReordering = useSelector(selectIsReordering);
 
   const addOrder = async () => {
-    setIsLoading(true);
     try {
       const result = await dispatch(reorder(order.id));
+      if (!result) {
+        return;
+      }
       navigateToTab(navigation, 'Cart', { reorder: result });
       if (result.addedPieceCount > 0) {
         showToast({
@@ -28,14 +30,13 @@ const ReorderButton = ({ order, ...buttonProps }) => {
     } catch (error) {
       showToast({ message: getErrorMessage(error) });
     }
-    setIsLoading(false);
   };
 
   return (
     <Button
       icon={Repeat2}
       label="Reorder into cart"
-      isLoading={isLoading}
+      isLoading={isReordering}
       onPress={addOrder}
       {...buttonProps}
     />

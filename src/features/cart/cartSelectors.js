@@ -42,10 +42,24 @@ const applyEdits = (confirmedLines, edits) => {
 
 export const selectRates = state => state.cart.rates;
 export const selectIsCartLoaded = state => state.cart.isLoaded;
+export const selectHasConfirmedLines = state => state.cart.lines.length > 0;
 
-export const selectConfirmedLineKeys = createSelector(
-  [state => state.cart.lines],
-  lines => new Set(lines.map(getLineKey)),
+/**
+ * The lines that the server holds or may hold, which another phone may have
+ * ordered. A queued edit keeps its line here after a response has dropped it.
+ */
+export const selectExistingLineKeys = createSelector(
+  [state => state.cart.lines, state => state.editQueue.cart],
+  (confirmedLines, edits) =>
+    new Set([
+      ...confirmedLines.map(getLineKey),
+      ...edits
+        .filter(
+          ({ isSent, body }) =>
+            body.isExistingLine || (isSent && !body.isRemoved),
+        )
+        .map(edit => edit.key),
+    ]),
 );
 
 /** The confirmed lines with the queued edits applied, at the last known rates. */

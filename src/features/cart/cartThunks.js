@@ -8,7 +8,7 @@ import {
   MAX_QTY,
   MAX_REMARK_LENGTH,
 } from './cartRules';
-import { selectCartLinesByKey, selectConfirmedLineKeys } from './cartSelectors';
+import { selectCartLinesByKey, selectExistingLineKeys } from './cartSelectors';
 
 const getKey = ({ design, size }) => getLineKey({ designId: design?.id, size });
 
@@ -21,7 +21,7 @@ const createEdit = (line, state) => {
     // An omitted remark is kept, which leaves another phone's remark in place.
     remark: remark === currentRemark ? undefined : remark,
     // Lets the server refuse the edit if another phone has ordered the line.
-    isExistingLine: selectConfirmedLineKeys(state).has(key),
+    isExistingLine: selectExistingLineKeys(state).has(key),
   };
   return {
     key,

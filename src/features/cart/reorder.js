@@ -2,6 +2,10 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { api, fetchFresh, sendMutation } from '../../store/api';
 import { formatLineName } from '../../utils/format';
+import {
+  reorderStatusChanged,
+  selectIsReordering,
+} from '../sync/syncStatusSlice';
 import { addToCart, prepareCart } from './cartThunks';
 
 const fetchDesignOrNull = designId => dispatch =>
@@ -30,11 +34,7 @@ const fetchCurrentDesigns = orderLines => async dispatch => {
   return new Map(await Promise.all(entries));
 };
 
-/**
- * Adds the lines of the order `orderId` to the server's current cart, and
- * resolves to `{orderNo, addedPieceCount, skippedLines: [{name, errorCode}]}`.
- */
-export const reorder = orderId => async dispatch => {
+const addOrderToCart = orderId => async dispatch => {
   const [order] = await Promise.all([
     dispatch(fetchFresh(api.endpoints.getOrder, { orderId })),
     dispatch(prepareCart()),
@@ -56,4 +56,21 @@ export const reorder = orderId => async dispatch => {
       errorCode: item.errorCode,
     })),
   };
+};
+
+/**
+ * Adds the lines of the order `orderId` to the server's current cart, and
+ * resolves to `{orderNo, addedPieceCount, skippedLines: [{name, errorCode}]}`.
+ * While another reorder is pending, it adds nothing and resolves to null.
+ */
+export const reorder = orderId => async (dispatch, getState) => {
+  if (selectIsReordering(getState())) {
+    return null;
+  }
+  dispatch(reorderStatusChanged(true));
+  try {
+    return await dispatch(addOrderToCart(orderId));
+  } finally {
+    dispatch(reorderStatusChanged(false));
+  }
 };

@@ -6,6 +6,7 @@ import {
 import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectHasConfirmedLines } from '../cart/cartSelectors';
 import { selectIsForeground, selectIsOnline } from '../sync/syncStatusSlice';
 import { receiptShown, selectReceipt } from './checkoutSlice';
 import { checkSubmission } from './checkoutThunks';
@@ -20,12 +21,14 @@ export const useSubmissionRecovery = () => {
   const isOnline = useSelector(selectIsOnline);
   const isForeground = useSelector(selectIsForeground);
   const receipt = useSelector(selectReceipt);
+  // A request that commits after the last check shows first as an emptied cart.
+  const hasConfirmedLines = useSelector(selectHasConfirmedLines);
 
   useEffect(() => {
     if (isOnline && isForeground) {
       dispatch(checkSubmission()).catch(noop);
     }
-  }, [dispatch, isForeground, isOnline]);
+  }, [dispatch, hasConfirmedLines, isForeground, isOnline]);
 
   useEffect(() => {
     if (receipt) {

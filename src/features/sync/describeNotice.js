@@ -7,7 +7,6 @@ const REASONS_BY_CODE = {
   size_required: 'it now needs a size',
   size_unavailable: 'that size is no longer available',
   cart_full: `the cart holds at most ${MAX_LINE_COUNT} lines`,
-  wishlist_full: 'the wishlist is full',
 };
 
 /** Explains to the buyer why the server did not take an edit. */

@@ -1,4 +1,6 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import findLast from 'lodash/findLast';
+import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 import uuid from 'react-native-uuid';
 
@@ -10,25 +12,32 @@ import uuid from 'react-native-uuid';
  * @property {object} body The edit as the API takes it.
  */
 
-/**
- * A new edit replaces an unsent one of the same key. A sent one stays until it
- * is acknowledged: repeating it tells the server its id, so a copy that is
- * still on its way cannot overwrite the newer edit.
- */
-const appendEdit = (edits, edit) => {
-  const sameKeyEdits = edits.filter(({ key }) => key === edit.key);
-  const unsentEdit = sameKeyEdits.find(({ isSent }) => !isSent);
-  const sentEdit = sameKeyEdits.filter(({ isSent }) => isSent).pop();
-  const body = {
+/** Returns `edit` as the successor of `previousEdits`, the queued edits of its key. */
+const linkEdit = (edit, previousEdits = []) => ({
+  ...edit,
+  body: {
     ...edit.body,
-    followsEditId: sentEdit?.body.editId,
+    followsEditId: findLast(previousEdits, 'isSent')?.body.editId,
+    // The previous edit may never apply: an unsent one is replaced, and a sent
+    // one may be superseded.
     remark: edit.body.isRemoved
       ? undefined
-      : (edit.body.remark ?? unsentEdit?.body.remark),
-  };
-  return unsentEdit
-    ? [...edits.filter(other => other !== unsentEdit), { ...edit, body }]
-    : [...edits, { ...edit, body }];
+      : (edit.body.remark ?? previousEdits.at(-1)?.body.remark),
+  },
+});
+
+/**
+ * `newEdits` have distinct keys. Each replaces an unsent edit of its key. A sent
+ * one stays until it is acknowledged: repeating it tells the server its id, so a
+ * copy that is still on its way cannot overwrite the newer edit.
+ */
+const appendEdits = (edits, newEdits) => {
+  const editsByKey = groupBy(edits, 'key');
+  const newKeys = new Set(newEdits.map(edit => edit.key));
+  return [
+    ...edits.filter(edit => edit.isSent || !newKeys.has(edit.key)),
+    ...newEdits.map(edit => linkEdit(edit, editsByKey[edit.key])),
+  ];
 };
 
 /** A rejection matters only if the buyer has not edited the same key since. */
@@ -67,7 +76,7 @@ export const editQueueSlice = createSlice({
         },
       }),
       reducer: (state, { payload: { queueName, edits } }) => {
-        state[queueName] = edits.reduce(appendEdit, original(state)[queueName]);
+        state[queueName] = appendEdits(original(state)[queueName], edits);
       },
     },
 

@@ -9,6 +9,7 @@ export const syncStatusSlice = createSlice({
     isOnline: true,
     isForeground: true,
     hasStorageFailed: false,
+    isReordering: false,
     errorsByQueue: NO_ERRORS,
   },
   reducers: {
@@ -20,6 +21,9 @@ export const syncStatusSlice = createSlice({
     },
     storageStatusChanged: (state, { payload: hasStorageFailed }) => {
       state.hasStorageFailed = hasStorageFailed;
+    },
+    reorderStatusChanged: (state, { payload: isReordering }) => {
+      state.isReordering = isReordering;
     },
     syncSettled: (state, { payload: { queueName, error } }) => {
       state.errorsByQueue[queueName] = error;
@@ -36,6 +40,7 @@ export const {
   connectivityChanged,
   appStateChanged,
   storageStatusChanged,
+  reorderStatusChanged,
   syncSettled,
 } = syncStatusSlice.actions;
 
@@ -43,5 +48,6 @@ export const selectIsOnline = state => state.syncStatus.isOnline;
 export const selectIsForeground = state => state.syncStatus.isForeground;
 export const selectHasStorageFailed = state =>
   state.syncStatus.hasStorageFailed;
+export const selectIsReordering = state => state.syncStatus.isReordering;
 export const selectSyncError = (state, queueName) =>
   state.syncStatus.errorsByQueue[queueName];

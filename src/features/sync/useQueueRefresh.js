@@ -7,8 +7,8 @@ import { selectSyncError } from './syncStatusSlice';
 import { syncQueue } from './syncThunks';
 
 /**
- * For the Cart and Wishlist screens: reloads `queueName` whenever the screen
- * gains focus, and returns `{error, refetch, refresh, isRefreshing}`.
+ * Reloads 'cart' or 'wishlist' whenever the screen gains focus, and returns
+ * `{error, refetch, refresh, isRefreshing}`.
  */
 export const useQueueRefresh = queueName => {
   const dispatch = useDispatch();

@@ -2,7 +2,7 @@ import differenceBy from 'lodash/differenceBy';
 import uniqBy from 'lodash/uniqBy';
 import { getOrderableSizes } from '../cart/cartRules';
 import { addToCart } from '../cart/cartThunks';
-import { setWishlisted } from './wishlistSlice';
+import { selectIsWishlisted, setWishlisted } from './wishlistSlice';
 
 export const needsSizeChoice = design =>
   design.active && design.sizes.length > 1;
@@ -26,8 +26,12 @@ export const createCartItems = (designs, sizesByDesignId) =>
  * design with an item that the cart refused. Returns `{movedDesigns,
  * skippedItems}`.
  */
-export const moveToCart = items => dispatch => {
-  const { addedItems, skippedItems } = dispatch(addToCart(items));
+export const moveToCart = items => (dispatch, getState) => {
+  // A second tap repeats the items of designs that the first has moved.
+  const wishlistedItems = items.filter(({ design }) =>
+    selectIsWishlisted(getState(), design.id),
+  );
+  const { addedItems, skippedItems } = dispatch(addToCart(wishlistedItems));
   const movedDesigns = uniqBy(
     differenceBy(addedItems, skippedItems, 'design.id'),
     'design.id',

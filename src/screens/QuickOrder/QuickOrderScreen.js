@@ -24,6 +24,7 @@ import {
   rewriteList,
 } from '../../features/quickOrder/editList';
 import { useListRows } from '../../features/quickOrder/useListRows';
+import { useQueueRefresh } from '../../features/sync/useQueueRefresh';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { formatCount } from '../../utils/format';
 
@@ -39,6 +40,8 @@ const QuickOrderScreen = ({ navigation }) => {
   const { rows, error, retry } = useListRows(text);
   const [isTooLong, setIsTooLong] = useState(false);
   const [editor, setEditor] = useState({ isVisible: false, text: '' });
+  // The list is added to the cart's quantities, so they have to be current.
+  useQueueRefresh('cart');
 
   const openScanner = () => navigation.navigate('ScanToList');
   const openCart = () => navigateToTab(navigation, 'Cart');

@@ -15,6 +15,7 @@ import {
   createDesign,
   createFakeServer,
   createTestPhone,
+  dropRequests,
   dropResponses,
   holdResponses,
   HttpError,
@@ -156,4 +157,48 @@ test('an edit says whether the server had confirmed its line', async () => {
     { isExistingLine: true },
     { isExistingLine: false },
   ]);
+});
+
+test('an edit after an unacknowledged addition cannot restore an ordered line', async () => {
+  const phone = await createTestPhone();
+  const endFault = dropResponses(phone.server, 'PATCH /cart');
+  setLine(phone, { qty: 1 });
+  await syncCart(phone).catch(noop);
+  endFault();
+  setLine(phone, { qty: 2 });
+
+  await syncCart(phone);
+
+  expect(getLastBatch(phone.server)[1].isExistingLine).toBe(true);
+});
+
+test('repeated steps cannot restore a line that a response showed as ordered', async () => {
+  const phone = await createTestPhone();
+  setLine(phone, { qty: 1 });
+  await syncCart(phone);
+  phone.server.cartLines = [];
+  const releaseResponses = holdResponses(phone.server, 'GET /cart');
+  const sync = syncCart(phone);
+  await jest.advanceTimersByTimeAsync(0);
+  setLine(phone, { qty: 2 });
+  releaseResponses();
+  await sync;
+  setLine(phone, { qty: 3 });
+
+  await syncCart(phone);
+
+  expect(getLastBatch(phone.server)).toMatchObject([{ isExistingLine: true }]);
+});
+
+test('an edit repeats the remark of an unacknowledged edit, which may be superseded', async () => {
+  const phone = await createTestPhone();
+  const endFault = dropRequests(phone.server, 'PATCH /cart');
+  setLine(phone, { qty: 1, remark: 'Matte' });
+  await syncCart(phone).catch(noop);
+  endFault();
+  setLine(phone, { qty: 2, remark: 'Matte' });
+
+  await syncCart(phone);
+
+  expect(getLastBatch(phone.server)[1].remark).toBe('Matte');
 });

@@ -5,6 +5,7 @@ import {
   dropResponses,
   getTotalAmount,
   openTab,
+  placeFakeOrder,
   press,
   renderCart,
   setIsOnline,
@@ -108,6 +109,22 @@ test('a relaunch says that an order which never arrived was not placed', async (
 
   expect(screen.getByText(/Your order was not placed/)).toBeOnTheScreen();
   expect(server.orders).toEqual([]);
+});
+
+test('an order that commits after it was reported as not placed is announced', async () => {
+  const { server } = await renderCart();
+  await openReview();
+  dropRequests(server, 'POST /orders');
+  await press('Confirm order');
+  const [{ headers }] = server.getRequests('POST /orders');
+  placeFakeOrder(server, server.buyer, {
+    idempotencyKey: headers['Idempotency-Key'],
+  });
+
+  await press('Back');
+  await advanceTime();
+
+  expect(screen.getByText('Order placed')).toBeOnTheScreen();
 });
 
 test('confirming offline sends nothing, also after reconnecting', async () => {

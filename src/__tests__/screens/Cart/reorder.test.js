@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   createDesign,
   createFakeServer,
   getTotalAmount,
+  holdResponses,
   placeFakeOrder,
   press,
   renderApp,
@@ -69,4 +71,18 @@ test('follows a design whose number has moved to another design', async () => {
   await reorderFromHome(server);
 
   expect(server.cartLines.map(line => line.designId)).toEqual(orderedIds);
+});
+
+test('a slow reorder cannot be started again from the order', async () => {
+  const server = createServerWithOrder();
+  const releaseResponses = holdResponses(server, 'POST /designs/lookup');
+  await reorderFromHome(server);
+  await press(/^Latest order/);
+
+  await press('Reorder into cart');
+  releaseResponses();
+  await advanceTime();
+  await advanceTime();
+
+  expect(server.cartLines).toMatchObject([{ qty: 2 }, { qty: 2 }]);
 });

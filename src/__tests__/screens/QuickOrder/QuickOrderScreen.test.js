@@ -25,6 +25,23 @@ test('a resolved list goes to the cart with its remarks', async () => {
   ]);
 });
 
+test('a list adds to what another phone has put in the cart', async () => {
+  const { server } = await openQuickOrder();
+  await press('Back');
+  server.cartLines.push({
+    userId: server.buyer.id,
+    designId: server.designs[1].id,
+    size: null,
+    qty: 10,
+  });
+  await press('Quick order');
+  await pasteList('E-301 x 2');
+
+  await press(/^Add 2 pieces/);
+
+  expect(server.cartLines).toMatchObject([{ qty: 12 }]);
+});
+
 test('unresolved lines stay in the list', async () => {
   await openQuickOrder();
   await pasteList('E-301 x 2\nR-101 x 4\nR-190 x 2');

@@ -19,13 +19,16 @@ LOAD_BATCH_SIZE = 500
 # The index cannot forget an image, so it is reloaded once this share of it is out of use.
 MAX_UNUSED_RATIO = 0.25
 
-# Ids are read as text, which costs a tenth of building UUID objects for the whole catalogue.
-SELECT_SEARCHABLE_IMAGES = text("""
-    SELECT features.id::text, array_agg(designs.id::text)
-    FROM designs, unnest(image_urls) AS url
-    JOIN image_features AS features ON features.image_url = url
-    WHERE designs.active
-    GROUP BY features.id
+# One JSON value with ids as text: decoding a row per image would hold up the event loop.
+SELECT_DESIGN_IDS_BY_IMAGE = text("""
+    SELECT coalesce(json_object_agg(id, design_ids), '{}')
+    FROM (
+        SELECT features.id, array_agg(designs.id) AS design_ids
+        FROM designs, unnest(image_urls) AS url
+        JOIN image_features AS features ON features.image_url = url
+        WHERE designs.active
+        GROUP BY features.id
+    ) AS images
 """)
 SELECT_INDEX_COLUMNS = text("""
     SELECT id::text, appearance, codes FROM image_features WHERE id = ANY(CAST(:ids AS uuid[]))
@@ -72,8 +75,8 @@ class SearchEngine:
 
     async def _synchronize_index(self) -> dict[str, list[str]]:
         """Add the images that the index lacks, and return the active designs of each image."""
-        rows = await self._fetch_rows(SELECT_SEARCHABLE_IMAGES)
-        design_ids_by_image = dict(rows)
+        (row,) = await self._fetch_rows(SELECT_DESIGN_IDS_BY_IMAGE)
+        design_ids_by_image: dict[str, list[str]] = row[0]
         missing_ids = await self._run_in_thread(self._prepare_index, design_ids_by_image)
         for start in range(0, len(missing_ids), LOAD_BATCH_SIZE):
             batch_ids = missing_ids[start : start + LOAD_BATCH_SIZE]

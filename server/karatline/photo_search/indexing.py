@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import asdict, dataclass, field
 from pathlib import Path
 from typing import Any
@@ -13,6 +14,9 @@ from karatline.database import Database, execute_statement
 from karatline.media.storage import get_image_path
 
 logger = logging.getLogger(__name__)
+
+# One thread, because the allocator retains an extraction's buffers once per thread.
+extraction_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-indexing")
 
 # Claiming postpones the job, which is thereby retried if its process dies or its file is
 # unreadable: after 10 s at first, after about a day at most. The newest job goes first, so a
@@ -60,10 +64,12 @@ async def index_queued_images(
     database: Database, media_directory: Path, is_stopping: Callable[[], bool] = lambda: False
 ) -> IndexingResult:
     """Process jobs until none is available. No connection is held during an extraction."""
-    result = IndexingResult()
+    result, loop = IndexingResult(), asyncio.get_running_loop()
     while not is_stopping() and (image_url := await claim_job(database)):
         try:
-            features = await asyncio.to_thread(extract_features, media_directory, image_url)
+            features = await loop.run_in_executor(
+                extraction_executor, extract_features, media_directory, image_url
+            )
         except Exception as error:
             logger.warning("Cannot index image_url %s: %r", image_url, error)
             result.failed_urls.add(image_url)

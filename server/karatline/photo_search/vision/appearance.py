@@ -11,6 +11,9 @@ TEXTURE_BINS = (6, 6, 4)
 APPEARANCE_LENGTH = int(np.prod(COLOUR_BINS) + np.prod(TEXTURE_BINS))
 COLOUR_SHARE = 0.7
 BIN_SMOOTHING = 0.55
+MAX_GLINT_WIDTH = 7
+MIN_GLINT_CONTRAST = 20
+MIN_GLINT_LEVEL = 170
 
 
 def describe_appearance(subject: Subject) -> Array:
@@ -35,6 +38,14 @@ def measure_texture(subject: Subject) -> Array:
     _, a, b = cv2.cvtColor(subject.image, cv2.COLOR_RGB2Lab)[subject.mask].T - 128.0
     ranges = [(0, 1), (0.5, 3.5), (0, 48)]
     return build_histogram([parallelism, strength, np.hypot(a, b)], TEXTURE_BINS, ranges)
+
+
+def measure_sparkle(subject: Subject) -> float:
+    """Return the share of pixels that are small, bright glints: high for metal and stones."""
+    kernel = np.ones((MAX_GLINT_WIDTH, MAX_GLINT_WIDTH), np.uint8)
+    contrast = cv2.morphologyEx(convert_to_grey(subject.image), cv2.MORPH_TOPHAT, kernel)
+    is_glint = (contrast > MIN_GLINT_CONTRAST) & (subject.image.max(axis=2) > MIN_GLINT_LEVEL)
+    return float((is_glint & subject.mask).sum() / max(subject.mask.sum(), 1))
 
 
 def build_histogram(

@@ -92,14 +92,15 @@ def fill_convex_outline(page: Mask) -> Mask:
 
 
 def select_piece(objects: Mask, outline: Mask) -> Mask:
-    """Keep the largest objects that are neither text nor a notch in the page's outline."""
+    """Keep the tallest objects that are neither text nor a notch in the page's outline."""
     joined = apply_morphology(objects, cv2.MORPH_CLOSE, 3).astype(np.uint8)
     count, labels, statistics, _ = cv2.connectedComponentsWithStats(joined)
     widths, heights = statistics[:, cv2.CC_STAT_WIDTH], statistics[:, cv2.CC_STAT_HEIGHT]
     rim = outline & ~apply_morphology(outline, cv2.MORPH_ERODE, 3)
     rim_lengths = np.bincount(labels[rim], minlength=count)
     is_notch = rim_lengths > 0.4 * (widths + heights)
-    sizes = statistics[:, cv2.CC_STAT_AREA] * np.where(rim_lengths > 0, RIM_OBJECT_WEIGHT, 1)
+    # Height, not area: a fine necklace covers fewer pixels than a button or a text field.
+    sizes = heights**2 * np.where(rim_lengths > 0, RIM_OBJECT_WEIGHT, 1)
     sizes[is_notch | (heights <= MAX_TEXT_HEIGHT)] = 0
     sizes[0] = 0
     return np.asarray((sizes > MIN_PART_RATIO * sizes.max())[labels])

@@ -69,7 +69,7 @@ def select_whole_image(image: RgbImage, length: int) -> Subject:
 
 def is_backdrop_plain(image: RgbImage, backdrop: Array, mask: Mask) -> bool:
     is_outside = ~apply_morphology(mask, cv2.MORPH_DILATE, 5)
-    errors = np.linalg.norm(blur_image(image, NOISE_SIGMA) - backdrop, axis=2)[is_outside]
+    errors = measure_lengths(blur_image(image, NOISE_SIGMA) - backdrop)[is_outside]
     return bool((errors < MAX_BACKDROP_ERROR).sum() > MIN_PLAIN_RATIO * errors.size)
 
 
@@ -83,10 +83,10 @@ def segment_foreground(image: RgbImage, backdrop: Array) -> Mask:
     """Mark the pixels that are neither the backdrop nor a shadow on it."""
     pixels = blur_image(image, NOISE_SIGMA)
     border = create_border_mask(image)
-    backdrop_level = np.linalg.norm(backdrop, axis=2) + 1
+    backdrop_level = measure_lengths(backdrop) + 1
     level = np.einsum("ijk,ijk->ij", pixels, backdrop) / backdrop_level
     # A shadow scales the backdrop's colour; `tint` is the part that no scaling explains.
-    tint = np.linalg.norm(pixels - backdrop * (level / backdrop_level)[..., None], axis=2)
+    tint = measure_lengths(pixels - backdrop * (level / backdrop_level)[..., None])
     brightening = level - backdrop_level
     grey = convert_to_grey(image)
     detail = blur_image(np.abs(grey - blur_image(grey, 1.2)), 1.0)
@@ -103,7 +103,12 @@ def segment_foreground(image: RgbImage, backdrop: Array) -> Mask:
         | apply_morphology(has_detail, cv2.MORPH_ERODE, 5)
     )
     mask = remove_small_components(apply_morphology(mask, cv2.MORPH_CLOSE, 3))
-    return trim_fringe(mask, contrast=np.linalg.norm(pixels - backdrop, axis=2))
+    return trim_fringe(mask, contrast=measure_lengths(pixels - backdrop))
+
+
+def measure_lengths(colours: Array) -> Array:
+    """Return each pixel's length as a colour vector, several times faster than `linalg.norm`."""
+    return np.asarray(np.sqrt(np.einsum("ijk,ijk->ij", colours, colours)))
 
 
 def create_border_mask(image: Array) -> Mask:
@@ -123,7 +128,7 @@ def estimate_backdrop(image: RgbImage) -> Array:
     sample_terms, sample_pixels = terms[sample], pixels[sample]
     prediction = np.median(pixels[border], axis=0)
     for _ in range(3):
-        error = np.linalg.norm(sample_pixels - prediction, axis=2)
+        error = measure_lengths(sample_pixels - prediction)
         is_backdrop = error <= 2 + 2.5 * np.median(error[border[sample]])
         coefficients = np.linalg.lstsq(sample_terms[is_backdrop], sample_pixels[is_backdrop])[0]
         prediction = sample_terms @ coefficients

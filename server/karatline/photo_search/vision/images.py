@@ -52,6 +52,9 @@ def apply_morphology(mask: Mask, operation: int, diameter: int) -> Mask:
 
 def find_bounds(mask: Mask, margin_ratio: float) -> tuple[slice, slice]:
     """Return the rows and columns of the bounding box of `mask`, widened by `margin_ratio`."""
+    # A thin mask can vanish when it is scaled down to a very small image.
+    if not mask.any():
+        return slice(None), slice(None)
     left, top, width, height = cv2.boundingRect(mask.astype(np.uint8))
     margin = round(margin_ratio * max(width, height))
     return (

@@ -17,8 +17,10 @@ from karatline.photo_search.vision.views import View, generate_views
 # Every image gets fewer votes as the catalogue grows, so votes count relative to this rank's.
 BASELINE_RANK = 10
 RELIABLE_IMAGE_COUNT = 80
-VOTE_WEIGHT = 0.5
+VOTE_WEIGHT = 0.8
 CLUTTER_PENALTY = 0.22
+DULLNESS_PENALTY = 0.25
+TYPICAL_SPARKLE = 0.25
 INLIER_WEIGHT = 0.15
 SATURATED_INLIER_COUNT = 20
 # Different designs of one shape correlate up to about this value.
@@ -29,7 +31,7 @@ CERTAIN_INLIER_COUNT = 20
 SHORTLIST_LENGTH = 8
 RANKED_IMAGE_COUNT = 160
 # Evidence and the score that it earns. The second point is what unrelated photos rarely exceed.
-SCORE_CURVE = ((-1.0, 0.0), (-0.45, 0.25), (0.1, 0.6), (1.6, 1.0))
+SCORE_CURVE = ((-1.0, 0.0), (-0.39, 0.25), (0.25, 0.6), (1.7, 1.0))
 
 
 class PhotoRanking:
@@ -49,10 +51,10 @@ class PhotoRanking:
         if view is None:
             return []
         votes = self._index.count_votes(view)
-        evidence = weigh_votes(votes) - self._index.measure_distances(view)
-        if not view.is_isolated:
-            evidence -= CLUTTER_PENALTY
-        # A crop or a screenshot has misleading colours, so votes alone also earn a place.
+        evidence = (
+            weigh_votes(votes) - self._index.measure_distances(view) - calculate_penalty(view)
+        )
+        # A crop or a screenshot has misleading colours, so images are also chosen by votes.
         shortlist = {
             *self._select_best(evidence, SHORTLIST_LENGTH),
             *self._select_best(votes, SHORTLIST_LENGTH),
@@ -97,6 +99,12 @@ def weigh_votes(votes: Array) -> Array:
     reliability = math.sqrt(min(1, len(votes) / RELIABLE_IMAGE_COUNT))
     # Levels off towards 1, which leaves the highest scores to images that also align.
     return np.asarray(np.tanh(VOTE_WEIGHT * reliability * lead))
+
+
+def calculate_penalty(view: View) -> float:
+    """Return the extra evidence that a view needs when it may not show jewellery at all."""
+    dullness = max(0.0, 1 - view.sparkle / TYPICAL_SPARKLE)
+    return DULLNESS_PENALTY * dullness + (0 if view.is_isolated else CLUTTER_PENALTY)
 
 
 def weigh_alignment(alignment: Alignment) -> float:

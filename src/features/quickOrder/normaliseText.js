@@ -28,6 +28,7 @@ export const normaliseText = text =>
     .replace(/\u066b/g, '.')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[✕✖]/g, '×')
+    .replace(/🚫|⛔/g, '❌')
     .replace(KEYCAP_NUMBER, keycaps => `${keycaps.replace(/\D/g, '')}) `)
     .replace(EMOJI, ' ')
     .replace(/ {2,}/g, ' ')

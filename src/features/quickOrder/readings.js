@@ -44,8 +44,10 @@ const listLayouts = (values, isEach) => {
   }
   const addSizeList = (sizes, qty) => {
     if (sizes.length > 1 && !sizes.some(size => size.followsOperator)) {
-      // "12-16" may include the sizes between the two.
-      const isRange = sizes.slice(1).some(size => size.followsDash);
+      // "12-16" and "12 to 16" may include the sizes between the two.
+      const isRange = sizes
+        .slice(1)
+        .some(size => size.followsDash || size.followsWord);
       layouts.push({
         pairs: sizes.map(size => [size, qty]),
         isConventional: (isEach || !qty) && !isRange,
@@ -60,7 +62,6 @@ const listLayouts = (values, isEach) => {
   return layouts;
 };
 
-const FINENESS_MARKS = ['585', '750', '916', '925', '999'];
 // Ring sizes and chain lengths go up in steps of at most 2.
 const SIZE_STEP = 2;
 
@@ -74,8 +75,8 @@ const resemblesSize = (text, sizes) => {
 
 /**
  * Tells whether an unlabelled number may be something other than a quantity: a
- * size that the design lacks ("size 12, 13"), a fineness mark, or part of a
- * phrase ("deliver in 10 days").
+ * size that the design lacks ("size 12, 13"), a design number or fineness mark
+ * ("E-301, 302"), or part of a phrase ("deliver in 10 days").
  */
 const isAmbiguousQuantity = (
   { text, role, followsOperator, followsWord },
@@ -83,9 +84,7 @@ const isAmbiguousQuantity = (
 ) =>
   role === null &&
   !followsOperator &&
-  (followsWord ||
-    FINENESS_MARKS.includes(text) ||
-    resemblesSize(text, design.sizes));
+  (followsWord || /^\d{3}/.test(text) || resemblesSize(text, design.sizes));
 
 const listLabelledReadings = ({ values, isEach }, design) => {
   const defaultSize = design.sizes.length === 1 ? design.sizes[0] : null;

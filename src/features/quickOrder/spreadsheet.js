@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import {
   COUNT_UNIT,
   createPattern,
@@ -84,16 +85,19 @@ export const labelRow = (line, { delimiter, headings, designIndex }) => {
   const matrixParts = labelCells(MATRIX_HEADING, (cell, [, size]) =>
     cell === '0' ? [] : `size ${size} x ${cell}`,
   );
+  // Beside one column per size, a quantity column holds the row's total. A total
+  // that differs stays in the entry, which then cannot be read as certain.
+  const matrixTotal = sum(labelCells(MATRIX_HEADING, cell => Number(cell)));
+  const isMatrixTotal = cell =>
+    matrixParts.length > 0 && Number(cell) === matrixTotal;
   const remark = labelCells(REMARK_HEADING, cell => cell).join(', ');
   return [
     cells[designIndex],
     ...labelCells(SIZE_HEADING, cell => `size ${cell}`),
-    // Beside one column per size, a quantity column holds the row's total.
-    ...(matrixParts.length > 0
-      ? [matrixParts.join(', ')]
-      : labelCells(QUANTITY_HEADING, cell =>
-          UNIT_CELL.test(cell) ? [] : `x ${cell}`,
-        )),
+    ...(matrixParts.length > 0 ? [matrixParts.join(', ')] : []),
+    ...labelCells(QUANTITY_HEADING, cell =>
+      UNIT_CELL.test(cell) || isMatrixTotal(cell) ? [] : `x ${cell}`,
+    ),
     ...labelCells(UNIT_HEADING, cell => (UNIT_CELL.test(cell) ? cell : [])),
     // A purity other than the design's becomes a question.
     ...labelCells(PURITY_HEADING, cell => {

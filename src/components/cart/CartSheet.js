@@ -89,7 +89,7 @@ const CartSheet = ({ design, isVisible, onClose }) => {
     const shouldClose =
       !draft.isDirty ||
       (await confirm({
-        title: 'Discard these changes?',
+        title: 'Discard your changes?',
         message: `Your changes to ${design.designNo} are not in the cart yet.`,
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',

@@ -89,7 +89,7 @@ const ReviewOrderScreen = ({ navigation }) => {
               icon={ShoppingBag}
               title="Your cart is now empty"
               message="It may have been ordered on another phone. Nothing was ordered from this one."
-              actionLabel="View orders"
+              actionLabel="See orders"
               onAction={() => navigateToTab(navigation, 'Orders')}
             />
           )}

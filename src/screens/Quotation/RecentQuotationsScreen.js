@@ -27,7 +27,7 @@ const RecentQuotationsScreen = ({ navigation }) => {
           icon={FileText}
           title="No quotations yet"
           message="Tap Download quotation in the cart. Those that you share or save are kept here."
-          actionLabel="Go to cart"
+          actionLabel="View cart"
           onAction={() => navigateToTab(navigation, 'Cart')}
         />
       ) : (

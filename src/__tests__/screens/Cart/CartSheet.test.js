@@ -80,5 +80,5 @@ test('asks before discarding quantities', async () => {
 
   await press('Close');
 
-  expect(screen.getByText('Discard these changes?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -45,7 +45,6 @@ async def get_buyer(session: AsyncSession, buyer_id: UUID) -> User:
 
 
 async def create_buyer(session: AsyncSession, body: BuyerCreate) -> User:
-    await session.close()  # Releases the connection during hashing.
     buyer = User(
         role=Role.BUYER,
         password_hash=await hash_password(body.temporary_password),
@@ -58,7 +57,6 @@ async def create_buyer(session: AsyncSession, body: BuyerCreate) -> User:
 async def update_buyer(session: AsyncSession, buyer_id: UUID, body: BuyerUpdate) -> User:
     changes = body.get_changes()
     if temporary_password := changes.pop("temporary_password", None):
-        await session.close()  # Releases the connection during hashing.
         changes["password_hash"] = await hash_password(temporary_password)
         changes["must_change_password"] = True
 

@@ -44,6 +44,8 @@ async def list_buyers(
 
 @router.post("/buyers", tags=["buyers"], status_code=201)
 async def create_buyer(session: SessionDep, _admin: CurrentAdmin, body: BuyerCreate) -> Account:
+    # Releases the connection that authenticated the request while the password is hashed.
+    await session.close()
     return Account.model_validate(await buyers.create_buyer(session, body))
 
 
@@ -61,4 +63,6 @@ async def get_buyer(session: SessionDep, _admin: CurrentAdmin, buyer_id: UUID) -
 async def update_buyer(
     session: SessionDep, _admin: CurrentAdmin, buyer_id: UUID, body: BuyerUpdate
 ) -> Account:
+    # Releases the connection that authenticated the request while the password is hashed.
+    await session.close()
     return Account.model_validate(await buyers.update_buyer(session, buyer_id, body))

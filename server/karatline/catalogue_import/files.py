@@ -26,6 +26,8 @@ WORKBOOK_TIMEOUT_SECONDS = 30
 
 # Guessing among single-byte code pages garbles names silently, so only one is a candidate.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Cyrillic, Greek, Arabic, Hebrew and Thai words, read as Windows-1252, become accented letters.
+MISREAD_WORD = re.compile("[\u00bf-\u00ff]{4,}")
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 # 00000, also after literal text: "R-"000.
@@ -68,6 +70,10 @@ def read_csv(content: bytes) -> Sheet:
     text = str(match)
     if match is None or "\0" in text:
         raise FileError(UNREADABLE_MESSAGE)
+    if match.encoding == "cp1252" and (word := MISREAD_WORD.search(text)):
+        raise FileError(
+            f"This file's encoding turns some words into “{word[0][:20]}”. Save it as CSV UTF-8."
+        )
     delimiter = detect_delimiter(text)
     return Sheet(iterate_csv_rows(text, delimiter), delimiter)
 

@@ -27,6 +27,14 @@ def test_encodings_and_delimiters_give_the_same_values(encoding: str, delimiter:
     assert row.values[Column.NAME] == "Rivière “Café”; plain, 2"
 
 
+@pytest.mark.parametrize(
+    ("name", "encoding"), [("Кольцо", "cp1251"), ("Δαχτυλίδι", "cp1253"), ("خاتم", "cp1256")]
+)
+def test_another_scripts_code_page_is_refused_with_its_cause(name: str, encoding: str) -> None:
+    with pytest.raises(FileError, match="Save it as CSV UTF-8"):
+        parse_file(build_csv(RING | {"name": name}, encoding=encoding))
+
+
 @pytest.mark.parametrize("name", ["绩盗苯犊绩盗苯犊", "सोने की अंगूठी", "Zoë"])
 def test_utf_8_without_a_byte_order_mark_is_never_read_as_a_code_page(name: str) -> None:
     [row] = parse_file(build_csv(RING | {"name": name})).rows

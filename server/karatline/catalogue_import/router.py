@@ -24,6 +24,8 @@ async def import_designs(
     file: UploadFile,
     is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
 ) -> ImportReport:
+    # Parsing can take seconds, so it must not hold the connection that authenticated it.
+    await session.close()
     table = await asyncio.to_thread(parse_file, await read_upload(file))
     return await service.import_designs(session, table, is_dry_run=is_dry_run)
 

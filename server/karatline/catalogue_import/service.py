@@ -32,13 +32,15 @@ LOCK_DESIGNS = text("SELECT pg_advisory_xact_lock('designs'::regclass::bigint)")
 SELECT_STORED_DESIGNS = select(
     *(getattr(Design, name).label(to_camel(name)) for name in FIELD_NAMES)
 ).where(col(Design.design_no) == any_(bindparam("design_nos", type_=ARRAY(Text))))
+# Assigning the unique design_no would lock each row against the foreign keys of carts and orders.
+UPDATED_FIELD_NAMES = [name for name in FIELD_NAMES if name != "design_no"]
 UPSERT_DESIGNS = text(
     f"""
     INSERT INTO designs (id, created_at, updated_at, {", ".join(FIELD_NAMES)})
     SELECT gen_random_uuid(), created_at, clock_timestamp(), {", ".join(FIELD_NAMES)}
     FROM json_populate_recordset(NULL::designs, CAST(:records AS json))
     ON CONFLICT (design_no) DO UPDATE
-    SET {", ".join(f"{name} = excluded.{name}" for name in FIELD_NAMES)}
+    SET {", ".join(f"{name} = excluded.{name}" for name in UPDATED_FIELD_NAMES)}
     """
 )
 

@@ -5,11 +5,15 @@ from typing import Any
 import pytest
 from httpx import AsyncClient, Response
 
+from karatline.catalogue_import import service
+from karatline.catalogue_import.rows import parse_file
 from karatline.catalogue_import.schemas import MAX_REPORTED_ERROR_COUNT
 from karatline.database import Database
 from tests.catalogue_import.support import RING, build_csv, list_designs
 from tests.support.catalogue import insert_collection, insert_design
+from tests.support.concurrency import TIMEOUT_SECONDS
 from tests.support.images import upload_image
+from tests.support.ordering import place_order
 from tests.support.recorders import RecordQueries
 from tests.support.users import SignedInUser
 
@@ -198,3 +202,15 @@ async def test_the_template_imports_without_errors(admin: SignedInUser) -> None:
 
     assert template.headers["content-type"].startswith("text/csv")
     assert (report["createdCount"], report["errors"], report["ignoredColumns"]) == (2, [], [])
+
+
+async def test_design_can_be_ordered_while_an_import_updates_it(
+    database: Database, buyer: SignedInUser, design_id: str
+) -> None:
+    table = parse_file(build_csv({"designNo": "R-101", "makingCharge": "900"}))
+
+    async with database.begin_transaction() as session, asyncio.timeout(TIMEOUT_SECONDS):
+        await service.import_designs(session, table, is_dry_run=False)
+        order = await place_order(buyer, design_id)
+
+    assert order["totalAmount"] == 52_000

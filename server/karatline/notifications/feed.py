@@ -71,7 +71,7 @@ async def poll_feed(
     with listener.subscribe(user_id) as wake_up:
         feed = await read_feed(database, user_id, position)
         while not feed.items and await wait_for_event(wake_up, deadline):
-            feed = await read_feed(database, user_id, position)
+            feed = await read_feed(database, user_id, int(feed.cursor))
     return feed
 
 

@@ -32,8 +32,12 @@ class Polls:
 
         monkeypatch.setattr(feed, "wait_for_event", record_wait)
 
-    async def start(self, user: SignedInUser, count: int = 1) -> "asyncio.Future[list[Json]]":
-        polls = asyncio.gather(*(poll_notifications(user, timeoutSeconds=10) for _ in range(count)))
+    async def start(
+        self, user: SignedInUser, count: int = 1, **parameters: str
+    ) -> "asyncio.Future[list[Json]]":
+        polls = asyncio.gather(
+            *(poll_notifications(user, timeoutSeconds=10, **parameters) for _ in range(count))
+        )
         for _ in range(count):
             await self._wait_starts.acquire()
         return polls
@@ -102,3 +106,14 @@ async def test_poll_is_woken_after_the_listener_lost_its_connection(
 
     (body,) = await waiting_polls
     assert [item["status"] for item in body["items"]] == ["Confirmed"]
+
+
+async def test_poll_with_a_cursor_from_before_a_restore_gets_the_next_notification(
+    polls: Polls, buyer: SignedInUser, admin: SignedInUser, order: Json
+) -> None:
+    waiting_polls = await polls.start(buyer, since="7")
+
+    await change_status(admin, order, "Confirmed")
+
+    [result] = await waiting_polls
+    assert [item["status"] for item in result["items"]] == ["Confirmed"]

@@ -25,13 +25,14 @@ def convert_to_array(image: Image.Image) -> RgbImage:
     return np.asarray(image.convert("RGB"))
 
 
-def draw_screenshot(picture: Image.Image) -> Image.Image:
-    """Return a dark chat screen with `picture` among lines of text."""
-    screen = Image.new("RGB", (473, 1024), "#101820")
+def draw_screenshot(picture: Image.Image, backdrop: str, text_colour: str) -> Image.Image:
+    """Return a chat screen with `picture` among lines of text."""
+    screen = Image.new("RGB", (473, 1024), backdrop)
     draw = ImageDraw.Draw(screen)
     draw.rectangle((0, 0, 473, 90), fill="#075e54")
+    draw.rounded_rectangle((15, 930, 458, 1000), radius=30, fill="#d5d5d5")
     for top in (120, 170, 620, 670, 720, 770):
-        draw.text((20, top), "Can you send the rate for this?", fill="white", font_size=26)
+        draw.text((20, top), "Can you send the rate for this?", fill=text_colour, font_size=26)
     screen.paste(picture.resize((300, 300)), (30, 260))
     return screen
 

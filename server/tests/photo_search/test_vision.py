@@ -27,7 +27,8 @@ DISTORTIONS: dict[str, Callable[[Image.Image], Image.Image]] = {
     "cropped": lambda image: image.crop((200, 120, 480, 380)),
     "rotated": lambda image: image.rotate(130, Image.Resampling.BICUBIC, expand=True),
     "mirrored": ImageOps.mirror,
-    "screenshot": draw_screenshot,
+    "dark_screenshot": lambda image: draw_screenshot(image, "#101820", "white"),
+    "light_screenshot": lambda image: draw_screenshot(image, "white", "black"),
     "rephotographed": draw_photo_of_print,
     "on_velvet": place_on_velvet,
 }
@@ -68,6 +69,16 @@ def test_photo_from_another_angle_ranks_its_design_first(
 
 def test_unrelated_scene_matches_nothing(catalogue: dict[str, ImageFeatures]) -> None:
     assert find_matches(draw_unrelated_scene(), catalogue) == []
+
+
+@pytest.mark.parametrize("colour", ["#c9a45c", "#222222"], ids=["gold", "black"])
+def test_dull_object_matches_nothing(colour: str, catalogue: dict[str, ImageFeatures]) -> None:
+    photo = Image.new("RGB", (600, 600), "white")
+    draw = ImageDraw.Draw(photo)
+    draw.ellipse((220, 120, 380, 320), outline=colour, width=14)
+    draw.rounded_rectangle((130, 230, 470, 480), radius=30, fill=colour)
+
+    assert find_matches(photo, catalogue) == []
 
 
 @pytest.mark.parametrize("size", [(1, 1), (1024, 1), (3, 900), (300, 300)])

@@ -8,10 +8,12 @@ import Screen from '../../components/layout/Screen';
 import PhotoSearchResults from '../../components/photoSearch/PhotoSearchResults';
 import PhotoSearchStart from '../../components/photoSearch/PhotoSearchStart';
 import { spacing } from '../../constants';
-import { usePhotoPicker } from '../../features/photoSearch/usePhotoPicker';
 import { usePhotoSearch } from '../../features/photoSearch/usePhotoSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { OFFLINE_MESSAGE } from '../../utils/errors';
+
+const MAX_PHOTO_DIMENSION = 1024;
 
 const PERMISSION_NOTICES = {
   camera: {
@@ -30,7 +32,11 @@ const PERMISSION_NOTICES = {
 const PhotoSearchScreen = () => {
   const isOnline = useIsOnline();
   const { search, searchByPhoto } = usePhotoSearch();
-  const { pickPhoto, deniedSource } = usePhotoPicker(searchByPhoto);
+  const { pickPhotos, deniedSource } = usePhotoPicker({
+    maxDimension: MAX_PHOTO_DIMENSION,
+    limit: 1,
+    onPick: ([photo]) => searchByPhoto(photo),
+  });
 
   const renderContent = () => {
     if (deniedSource) {
@@ -63,13 +69,13 @@ const PhotoSearchScreen = () => {
         icon={Images}
         label="Gallery"
         accessibilityHint="Choose a photo to search by"
-        onPress={() => pickPhoto('gallery')}
+        onPress={() => pickPhotos('gallery')}
         style={styles.source}
       />
       <Button
         icon={Camera}
         label="Take photo"
-        onPress={() => pickPhoto('camera')}
+        onPress={() => pickPhotos('camera')}
         style={styles.source}
       />
     </View>

@@ -26,6 +26,7 @@ MIN_INK_CONTRAST = 0.07
 MIN_PAGE_AREA_RATIO = 0.02
 MIN_PAGE_LEVEL = 100
 MAX_PAGE_COUNT = 4
+NOTCH_RIM_RATIO = 0.4
 RIM_OBJECT_WEIGHT = 0.2
 MIN_PART_RATIO = 0.3
 CROP_MARGIN_RATIO = 0.12
@@ -98,7 +99,7 @@ def select_piece(objects: Mask, outline: Mask) -> Mask:
     widths, heights = statistics[:, cv2.CC_STAT_WIDTH], statistics[:, cv2.CC_STAT_HEIGHT]
     rim = outline & ~apply_morphology(outline, cv2.MORPH_ERODE, 3)
     rim_lengths = np.bincount(labels[rim], minlength=count)
-    is_notch = rim_lengths > 0.4 * (widths + heights)
+    is_notch = rim_lengths > NOTCH_RIM_RATIO * (widths + heights)
     # Height, not area: a fine necklace covers fewer pixels than a button or a text field.
     sizes = heights**2 * np.where(rim_lengths > 0, RIM_OBJECT_WEIGHT, 1)
     sizes[is_notch | (heights <= MAX_TEXT_HEIGHT)] = 0

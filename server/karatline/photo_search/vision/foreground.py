@@ -20,6 +20,7 @@ from karatline.photo_search.vision.images import (
 SEGMENTATION_SIZE = 384
 BORDER_RATIO = 0.06
 SAMPLE_STEP = 4
+BACKDROP_FIT_ROUNDS = 3
 NOISE_SIGMA = 0.7
 CROP_MARGIN_RATIO = 0.06
 MIN_FOREGROUND_PIXELS = 60
@@ -127,7 +128,9 @@ def estimate_backdrop(image: RgbImage) -> Array:
     sample = np.s_[::SAMPLE_STEP, ::SAMPLE_STEP]
     sample_terms, sample_pixels = terms[sample], pixels[sample]
     prediction = np.median(pixels[border], axis=0)
-    for _ in range(3):
+    # Each round fits the surface to the pixels that agree with the last about as well as the
+    # border does, which leaves out the piece.
+    for _ in range(BACKDROP_FIT_ROUNDS):
         error = measure_lengths(sample_pixels - prediction)
         is_backdrop = error <= 2 + 2.5 * np.median(error[border[sample]])
         coefficients = np.linalg.lstsq(sample_terms[is_backdrop], sample_pixels[is_backdrop])[0]

@@ -1,6 +1,7 @@
 """Combine appearance, votes and alignment into one score per image.
 
-The three add up to an image's evidence, in units of appearance distance.
+An image's evidence is votes + alignment - appearance distance - the view's penalty. Its score
+follows from its best evidence in any view.
 """
 
 import math

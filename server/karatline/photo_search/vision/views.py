@@ -46,7 +46,7 @@ def generate_views(photo: RgbImage) -> Generator[View]:
     if picture is not None:
         yield create_view(crop_subject(picture, SUBJECT_SIZE), is_isolated=False)
     yield create_view(select_whole_image(photo, WHOLE_PHOTO_SIZE), is_isolated=False)
-    if picture is None and not subject.has_plain_backdrop and not subject.mask.all():
+    if not subject.has_plain_backdrop and not subject.mask.all():
         yield create_view(subject, is_isolated=False)
 
 

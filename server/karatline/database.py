@@ -1,5 +1,6 @@
 """The connection pool, the request's transaction and helpers shared by the table models."""
 
+import asyncio
 import pkgutil
 from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager
@@ -21,6 +22,7 @@ from sqlalchemy import (
     make_url,
     type_coerce,
 )
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import create_async_engine
 from sqlalchemy.types import NullType
 from sqlmodel import SQLModel
@@ -50,6 +52,7 @@ class Database:
     """A connection pool. A lost connection fails its request and replaces the whole pool."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
+        self._checkout_lock = asyncio.Lock()
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
             pool_size=settings.database_pool_size,
@@ -81,6 +84,22 @@ class Database:
         round trips to a read and no consistency.
         """
         return AsyncSession(self._autocommit_engine, autoflush=False)
+
+    async def acquire_connection(self, session: AsyncSession) -> None:
+        """Give `session` its connection, in the order of the calls.
+
+        The pool lets a new caller overtake those that wait, so under load some wait until they
+        time out. A session that skips this queue, such as a woken poll's, is served first.
+        """
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._checkout_lock.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from None
+        try:
+            await session.connection()
+        finally:
+            self._checkout_lock.release()
 
     async def close(self) -> None:
         await self.engine.dispose()

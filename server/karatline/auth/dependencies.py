@@ -58,6 +58,7 @@ async def get_current_user(
     request: Request, credentials: BearerCredentials, session: SessionDep
 ) -> AuthenticatedUser:
     parameters = {"session_id": get_access_claims(request, credentials).session_id}
+    await request.app.state.database.acquire_connection(session)
     row = (await execute_statement(session, SELECT_SESSION_USER, parameters)).first()
     if row is None:
         raise InvalidTokenError

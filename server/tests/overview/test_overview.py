@@ -1,4 +1,3 @@
-
 from karatline.database import Database
 from karatline.overview.service import COUNT_LIMIT
 from karatline.rates.models import Purity

@@ -14,21 +14,22 @@ Json = dict[str, Any]
 
 # A phone's clock, which is years away from the server's.
 PHONE_TIME = datetime(2001, 2, 3, tzinfo=UTC)
+DEFAULT_DESIGN: Json = {
+    "designNo": "R-101",
+    "name": "Classic Band",
+    "category": "ring",
+    "purity": "22K",
+    "grossWeight": 4.25,
+    "netWeight": 4,
+    "makingCharge": 500,
+    "makingType": "perGram",
+}
 
 
 async def create_design(admin: SignedInUser, **fields: Any) -> str:
     """Return the id of a new design, by default R-101 of the specification."""
-    defaults = {
-        "designNo": "R-101",
-        "name": "Classic Band",
-        "category": "ring",
-        "purity": "22K",
-        "grossWeight": 4.25,
-        "netWeight": 4,
-        "makingCharge": 500,
-        "makingType": "perGram",
-    }
-    return str(read_json(await admin.client.post("/designs", json=defaults | fields))["id"])
+    response = await admin.client.post("/designs", json=DEFAULT_DESIGN | fields)
+    return str(read_json(response)["id"])
 
 
 async def update_design(admin: SignedInUser, design_id: str, **fields: Any) -> None:

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
 from importlib import import_module
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Request
 from sqlalchemy import (
@@ -19,6 +19,7 @@ from sqlalchemy import (
     Executable,
     FromClause,
     MetaData,
+    event,
     make_url,
     type_coerce,
 )
@@ -42,10 +43,25 @@ IDLE_TRANSACTION_TIMEOUT = "60s"
 STATEMENT_CACHE_SIZE = 256
 
 Record = dict[str, Any]
+StatementT = TypeVar("StatementT", bound=Executable)
 
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def prepare_statement(statement: StatementT) -> StatementT:
+    """Let each connection parse `statement` once, and keep one plan for all parameter values.
+
+    This suits a lookup by key. It does not suit a search, whose best plan depends on the text.
+    """
+    return statement.execution_options(is_prepared=True)
+
+
+def execute_on_cursor(cursor: Any, sql: str, parameters: Any, context: Any) -> bool:
+    """Handle SQLAlchemy's `do_execute` event. psycopg would prepare every repeated statement."""
+    cursor.execute(sql, parameters, prepare=context.execution_options.get("is_prepared", False))
+    return True
 
 
 class Database:
@@ -58,22 +74,24 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
+            # Most requests only read, so it is the transactions that pay for changing the level.
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
             # Bound values include contact details, which must stay out of logged exceptions.
             hide_parameters=True,
             connect_args={
-                # Prepared statements switch to generic plans, which ignore the search indexes.
-                "prepare_threshold": None,
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
                 "options": f"-c lock_timeout={LOCK_TIMEOUT} "
                 f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}",
             },
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        event.listen(self.engine.sync_engine, "do_execute", execute_on_cursor)
+        self._transaction_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Yield a session that commits on exit, or rolls back on an exception."""
-        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+        async with AsyncSession(self._transaction_engine, expire_on_commit=False) as session:
             yield session
             await session.commit()
 
@@ -83,7 +101,7 @@ class Database:
         Under READ COMMITTED each statement has its own snapshot, so a transaction would add two
         round trips to a read and no consistency.
         """
-        return AsyncSession(self._autocommit_engine, autoflush=False)
+        return AsyncSession(self.engine, autoflush=False)
 
     async def acquire_connection(self, session: AsyncSession) -> None:
         """Give `session` its connection, in the order of the calls.

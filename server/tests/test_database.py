@@ -5,7 +5,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
 from karatline.application import create_app
-from karatline.database import SessionDep, execute_statement
+from karatline.database import Database, SessionDep, execute_statement, prepare_statement
 from karatline.settings import Settings
 from tests.support.databases import (
     build_alembic_config,
@@ -83,3 +83,14 @@ async def test_only_writes_open_a_transaction(
     first_id, second_id = (await client.request(method, "/transaction-ids")).json()
 
     assert (first_id == second_id) is is_shared
+
+
+async def test_only_marked_statements_are_prepared(database: Database) -> None:
+    async with database.open_read_session() as session:
+        for _ in range(10):
+            await execute_statement(session, text("SELECT 'unmarked'"))
+        await execute_statement(session, prepare_statement(text("SELECT 'marked'")))
+
+        result = await execute_statement(session, text("TABLE pg_prepared_statements"))
+
+    assert [row.statement for row in result] == ["SELECT 'marked'"]

@@ -13,7 +13,7 @@ from karatline.accounts.models import Role, User
 from karatline.auth.errors import AccountDisabledError, InvalidTokenError
 from karatline.auth.models import AuthSession
 from karatline.auth.tokens import AccessClaims, decode_access_token
-from karatline.database import SessionDep, execute_statement
+from karatline.database import SessionDep, execute_statement, prepare_statement
 from karatline.errors import ForbiddenError
 
 
@@ -36,7 +36,7 @@ class AuthenticatedUser(NamedTuple):
     created_at: datetime
 
 
-SELECT_SESSION_USER = (
+SELECT_SESSION_USER = prepare_statement(
     select(col(AuthSession.id), *(getattr(User, name) for name in AuthenticatedUser._fields[1:]))
     .join_from(AuthSession, User)
     .where(col(AuthSession.id) == bindparam("session_id"))

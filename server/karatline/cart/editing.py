@@ -12,13 +12,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from karatline.cart.models import MAX_LINE_COUNT, NO_SIZE
 from karatline.cart.schemas import CartEdit, CartEditBatch, EditedCart
 from karatline.cart.service import get_cart, is_size_offered, lock_buyer
-from karatline.database import execute_statement, get_current_time
+from karatline.database import execute_statement, get_current_time, prepare_statement
 from karatline.edits.schemas import RejectionCode
 from karatline.edits.service import process_batch
 from karatline.edits.versions import Version, resolve_version
 
 # One row per stored line of the edited designs, or one with a null size for a design without any.
-SELECT_EDITED_DESIGNS = text("""
+SELECT_EDITED_DESIGNS = prepare_statement(
+    text("""
     SELECT designs.id AS design_id, designs.active, designs.sizes,
         line.size, line.qty, line.remark, line.edited_at, line.edit_id,
         (SELECT count(*) FROM cart_lines WHERE user_id = :user_id AND qty IS NOT NULL) AS line_count
@@ -26,8 +27,10 @@ SELECT_EDITED_DESIGNS = text("""
     LEFT JOIN cart_lines AS line ON line.user_id = :user_id AND line.design_id = designs.id
     WHERE designs.id = ANY(:design_ids)
 """)
+)
 # A line keeps its position until it is removed; adding it again puts it last.
-UPSERT_LINES = text("""
+UPSERT_LINES = prepare_statement(
+    text("""
     INSERT INTO cart_lines (user_id, design_id, size, qty, remark, edited_at, edit_id)
     SELECT :user_id, design_id, size, qty, remark, edited_at, edit_id
     FROM json_populate_recordset(NULL::cart_lines, :lines)
@@ -40,6 +43,7 @@ UPSERT_LINES = text("""
             WHEN cart_lines.qty IS NULL THEN excluded.position ELSE cart_lines.position
         END
 """)
+)
 
 
 class LineKey(NamedTuple):

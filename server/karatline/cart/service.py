@@ -16,18 +16,19 @@ from karatline.auth.errors import AccountDisabledError
 from karatline.cart.pricing import calculate_line_amount
 from karatline.cart.schemas import BuyerDetails, Cart, CartLinePublic, LineErrorCode
 from karatline.catalogue.schemas import DesignPublic
-from karatline.database import execute_statement, get_current_time
+from karatline.database import execute_statement, get_current_time, prepare_statement
 from karatline.rates.models import DEFAULT_CURRENCY, Purity
 from karatline.rates.schemas import RatePublic
 
-LOCK_BUYER = (
+LOCK_BUYER = prepare_statement(
     select(*(getattr(User, name) for name in BuyerDetails.model_fields))
     .where(col(User.id) == bindparam("user_id"), col(User.active))
     .with_for_update(key_share=True)
 )
 # One JSON document, because pydantic parses it faster than the driver builds rows. Its numbers
 # have at most 10 significant digits, so they reach Decimal unchanged.
-SELECT_CART = text(f"""
+SELECT_CART = prepare_statement(
+    text(f"""
     SELECT CAST(row_to_json(cart) AS text) FROM (
         SELECT
             ARRAY(
@@ -42,10 +43,13 @@ SELECT_CART = text(f"""
             coalesce((SELECT currency FROM supplier_settings), :default_currency) AS currency
     ) AS cart
 """).bindparams(default_currency=DEFAULT_CURRENCY)
-REMOVE_ALL_LINES = text("""
+)
+REMOVE_ALL_LINES = prepare_statement(
+    text("""
     UPDATE cart_lines SET qty = NULL, remark = '', edited_at = :removed_at, edit_id = NULL
     WHERE user_id = :user_id AND qty IS NOT NULL
 """)
+)
 
 
 class StoredLine(BaseModel):

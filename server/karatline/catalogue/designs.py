@@ -22,7 +22,7 @@ from karatline.catalogue.schemas import (
     DesignSort,
     DesignUpdate,
 )
-from karatline.database import execute_statement
+from karatline.database import execute_statement, prepare_statement
 from karatline.errors import NotFoundError
 from karatline.media.service import require_stored_images
 from karatline.pagination import Keyset, PageRequest
@@ -40,10 +40,12 @@ def build_keysets(source: FromClause, id_name: str) -> dict[DesignSort, Keyset]:
 
 CATALOGUE_KEYSETS = build_keysets(DESIGNS, "id")
 COLLECTION_KEYSETS = build_keysets(COLLECTION_DESIGNS, "design_id")
-SELECT_COLLECTION_DESIGNS = SELECT_DESIGNS.add_columns(COLLECTION_DESIGNS.c.design_id).join_from(
-    COLLECTION_DESIGNS, DESIGNS
+SELECT_COLLECTION_DESIGNS = prepare_statement(
+    SELECT_DESIGNS.add_columns(COLLECTION_DESIGNS.c.design_id).join_from(
+        COLLECTION_DESIGNS, DESIGNS
+    )
 )
-SELECT_DESIGN = SELECT_DESIGNS.where(DESIGNS.c.id == bindparam("design_id"))
+SELECT_DESIGN = prepare_statement(SELECT_DESIGNS.where(DESIGNS.c.id == bindparam("design_id")))
 
 
 async def list_designs(

@@ -79,6 +79,7 @@ class Design(SQLModel, table=True):
             postgresql_ops={"search_key": "gin_trgm_ops"},
         ),
         Index("ix_designs_name_vector", "name_vector", postgresql_using="gin"),
+        Index("ix_designs_collection_ids", "collection_ids", postgresql_using="gin"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

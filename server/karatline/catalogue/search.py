@@ -31,7 +31,7 @@ async def search_designs(
         return DesignPage(items=[], next_cursor=None)
 
     tier_page = PageRequest(tier_cursor, page.limit)
-    number_tiers = build_number_tiers(query) if query.may_match_number or page.cursor else []
+    number_tiers = build_number_tiers(query, rank if page.cursor else None)
     exact_tiers = [*number_tiers, *build_name_tiers(query, {})]
     remaining_tiers = [tier for tier in exact_tiers if tier.rank >= rank]
     matches = await read_tiers(session, remaining_tiers, filters, tier_page)

@@ -10,39 +10,46 @@ from dataclasses import dataclass
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from karatline.database import execute_statement
+from karatline.database import execute_statement, prepare_statement
 
 MAX_WORD_COUNT = 12
 MAX_COMPLETION_COUNT = 20
+MAX_MATCHING_KEY_COUNT = 50
 # The trigram index needs three characters. Shorter digits match so often that they need no index.
 MIN_SUBSTRING_LENGTH = 3
 LAST_CHARACTER = "\U0010ffff"
 
-# `may_match_number` spares a search by name the two statements of the number tiers.
-ANALYZE_QUERY = text(f"""
-    SELECT typed.word,
+# What this finds spares a search the statements of its empty tiers. MATERIALIZED makes the planner
+# use the trigram index, and not expect an early match in a table scan.
+ANALYZE_QUERY = prepare_statement(
+    text(f"""
+    WITH query AS MATERIALIZED (SELECT make_search_key(:query) AS key),
+    numbers AS MATERIALIZED (
+        SELECT search_key FROM designs WHERE search_key LIKE (
+            SELECT '%' || key || '%' FROM query WHERE length(key) >= {MIN_SUBSTRING_LENGTH}
+        )
+    )
+    SELECT key, typed.word,
         ARRAY(
             SELECT word FROM design_name_words
             WHERE word >= typed.word AND word < typed.word || :last_character
             ORDER BY word LIMIT {MAX_COMPLETION_COUNT + 1}
         ) AS completions,
-        length(make_search_key(:query)) < {MIN_SUBSTRING_LENGTH}
-            OR make_search_key(:query) ~ '[0-9]'
-            OR EXISTS (
-                SELECT FROM designs WHERE search_key LIKE '%' || make_search_key(:query) || '%'
-            ) AS may_match_number
-    FROM unnest(split_search_words(:query)) AS typed (word)
+        ARRAY(SELECT search_key FROM numbers LIMIT {MAX_MATCHING_KEY_COUNT + 1}) AS matching_keys
+    FROM query, unnest(split_search_words(:query)) AS typed (word)
     LIMIT {MAX_WORD_COUNT}
 """).bindparams(last_character=LAST_CHARACTER)
+)
 
 
 @dataclass(frozen=True)
 class SearchQuery:
-    """`key` joins the typed words. A completion is a word of a name that starts with one."""
-
+    # The typed words, joined.
     key: str
+    # For each typed word, the words of names that start with it.
     completions_by_word: dict[str, list[str]]
-    may_match_number: bool
+    # The keys of all design numbers that contain `key`, or None if there may be many.
+    matching_keys: list[str] | None
 
     @property
     def matches_number_substrings(self) -> bool:
@@ -79,8 +86,7 @@ async def analyze_query(session: AsyncSession, typed_text: str) -> SearchQuery |
     rows = (await execute_statement(session, ANALYZE_QUERY, {"query": typed_text})).all()
     if not rows:
         return None
-    return SearchQuery(
-        key="".join(row.word for row in rows),
-        completions_by_word={row.word: row.completions for row in rows},
-        may_match_number=rows[0].may_match_number,
-    )
+    key, matching_keys = rows[0].key, rows[0].matching_keys
+    is_complete = len(key) >= MIN_SUBSTRING_LENGTH and len(matching_keys) <= MAX_MATCHING_KEY_COUNT
+    completions_by_word = {row.word: row.completions for row in rows}
+    return SearchQuery(key, completions_by_word, matching_keys if is_complete else None)

@@ -22,7 +22,7 @@ from karatline.catalogue.models import MAX_SEARCH_KEY_LENGTH
 from karatline.catalogue.queries import DESIGNS, SELECT_DESIGNS
 from karatline.catalogue.schemas import DesignPublic
 from karatline.catalogue.search_query import SearchQuery
-from karatline.database import get_response_columns
+from karatline.database import get_response_columns, prepare_statement
 from karatline.pagination import Keyset
 
 RECENT_DESIGN_COUNT = 3000
@@ -40,6 +40,9 @@ class Scan(NamedTuple):
     statement: Select[Any]
     keyset: Keyset
 
+    def prepare(self) -> "Scan":
+        return self._replace(statement=prepare_statement(self.statement))
+
 
 class Tier(NamedTuple):
     """The last of `scans` finds all matches. An earlier one finds only the first of them."""
@@ -49,8 +52,8 @@ class Tier(NamedTuple):
     parameters: dict[str, str]
 
 
-def build_number_scan(*conditions: ColumnElement[bool]) -> Scan:
-    key_length = func.length(DESIGNS.c.search_key).label("key_length")
+def build_number_scan(length: ColumnElement[int], *conditions: ColumnElement[bool]) -> Scan:
+    key_length = length.label("key_length")
     statement = SELECT_DESIGNS.add_columns(key_length, DESIGNS.c.search_key).where(*conditions)
     keyset = Keyset((key_length, int), (DESIGNS.c.search_key, str), (DESIGNS.c.id, UUID))
     return Scan(DESIGNS, statement, keyset)
@@ -66,15 +69,19 @@ def build_name_scan(source: FromClause, created_at: ColumnElement[datetime]) -> 
     return Scan(source, statement, keyset)
 
 
+KEY_LENGTH = func.length(DESIGNS.c.search_key)
 HAS_PREFIX = (DESIGNS.c.search_key >= bindparam("key")) & (
     DESIGNS.c.search_key < bindparam("key_end")
 )
 # Listing the lengths turns the scan of the (length, key) index into one short range per length.
-HAS_ANY_LENGTH = func.length(DESIGNS.c.search_key).in_(
+HAS_ANY_LENGTH = KEY_LENGTH.in_(
     [literal_column(str(length)) for length in range(1, MAX_SEARCH_KEY_LENGTH + 1)]
 )
-PREFIX_SCAN = build_number_scan(HAS_ANY_LENGTH, HAS_PREFIX)
-SUBSTRING_SCAN = build_number_scan(DESIGNS.c.search_key.like(bindparam("key_pattern")), ~HAS_PREFIX)
+HAS_SUBSTRING = DESIGNS.c.search_key.like(bindparam("key_pattern")) & ~HAS_PREFIX
+PREFIX_SCAN = build_number_scan(KEY_LENGTH, HAS_ANY_LENGTH, HAS_PREFIX).prepare()
+COMMON_SUBSTRING_SCAN = build_number_scan(KEY_LENGTH, HAS_SUBSTRING)
+# Adding zero hides a sort column from the planner, which then cannot read in index order.
+RARE_SUBSTRING_SCAN = build_number_scan(KEY_LENGTH + 0, HAS_SUBSTRING)
 
 RECENT_DESIGNS = (
     select(DESIGNS)
@@ -83,20 +90,32 @@ RECENT_DESIGNS = (
     .subquery()
 )
 # Common words fill a page from the recent designs; rare ones are few enough to sort. Left to
-# choose, the planner reads every design for two common words that never occur together. Adding
-# zero hides the column from it, so that it cannot read in index order.
+# choose, the planner reads every design for two common words that never occur together.
 NAME_SCANS = [
-    build_name_scan(RECENT_DESIGNS, RECENT_DESIGNS.c.created_at),
+    build_name_scan(RECENT_DESIGNS, RECENT_DESIGNS.c.created_at).prepare(),
     build_name_scan(DESIGNS, DESIGNS.c.created_at + timedelta(0)),
 ]
 
 
-def build_number_tiers(query: SearchQuery) -> list[Tier]:
-    parameters = query.build_number_parameters()
-    tiers = [Tier(Rank.NUMBER_PREFIX, [PREFIX_SCAN], parameters)]
-    if query.matches_number_substrings:
-        tiers.append(Tier(Rank.NUMBER_SUBSTRING, [SUBSTRING_SCAN], parameters))
-    return tiers
+def build_number_tiers(query: SearchQuery, cursor_rank: int | None) -> list[Tier]:
+    """Leave out a tier that is known to be empty, unless the cursor is a position in it."""
+    if query.matching_keys is None:
+        substring_scan = COMMON_SUBSTRING_SCAN
+        ranks = {Rank.NUMBER_PREFIX}
+        if query.matches_number_substrings:
+            ranks.add(Rank.NUMBER_SUBSTRING)
+    else:
+        substring_scan = RARE_SUBSTRING_SCAN
+        ranks = {
+            Rank.NUMBER_PREFIX if key.startswith(query.key) else Rank.NUMBER_SUBSTRING
+            for key in query.matching_keys
+        }
+    scans = {Rank.NUMBER_PREFIX: PREFIX_SCAN, Rank.NUMBER_SUBSTRING: substring_scan}
+    return [
+        Tier(rank, [scan], query.build_number_parameters())
+        for rank, scan in scans.items()
+        if rank in ranks or rank == cursor_rank
+    ]
 
 
 def build_name_tiers(query: SearchQuery, corrections_by_word: dict[str, list[str]]) -> list[Tier]:

@@ -14,7 +14,8 @@ MIN_PREFIX_LENGTH = 5
 MAX_CORRECTION_COUNT = 20
 
 SELECT_CORRECTIONS = text(f"""
-    SELECT word FROM design_name_words WHERE word !~ '[0-9]' AND word ~ :pattern
+    SELECT word FROM design_name_words
+    WHERE word !~ '[0-9]' AND word ~ :pattern AND NOT starts_with(word, :word)
     ORDER BY length(word), word LIMIT {MAX_CORRECTION_COUNT}
 """)
 
@@ -22,7 +23,7 @@ SELECT_CORRECTIONS = text(f"""
 async def find_corrections(session: AsyncSession, word: str) -> list[str]:
     if not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH or re.search("[0-9]", word):
         return []
-    parameters = {"pattern": build_typo_pattern(word)}
+    parameters = {"pattern": build_typo_pattern(word), "word": word}
     return list((await execute_statement(session, SELECT_CORRECTIONS, parameters)).scalars())
 
 

@@ -24,7 +24,13 @@ from karatline.accounts.models import Role, User
 from karatline.auth.dependencies import AuthenticatedUser
 from karatline.cart.schemas import BuyerDetails
 from karatline.cart.service import lock_buyer
-from karatline.database import Record, execute_statement, fetch_records, get_response_columns
+from karatline.database import (
+    Record,
+    execute_statement,
+    fetch_records,
+    get_response_columns,
+    prepare_statement,
+)
 from karatline.errors import NotFoundError
 from karatline.order_status import OrderStatus
 from karatline.orders.models import ORDER_NO_PREFIX, Order, OrderStatusChange
@@ -50,12 +56,12 @@ SUMMARY_FIELDS = [name for name in OrderSummary.model_fields if name != "allowed
 DETAIL_FIELDS = dict.fromkeys([*SUMMARY_FIELDS, *BuyerDetails.model_fields, "note"])
 SELECT_SUMMARIES = select(ORDERS.c.number, *get_response_columns(ORDERS, SUMMARY_FIELDS))
 SELECT_DETAILS = select(*get_response_columns(ORDERS, DETAIL_FIELDS))
-SELECT_LINES = (
+SELECT_LINES = prepare_statement(
     select(*get_response_columns(ORDER_LINES, OrderLinePublic.model_fields))
     .where(ORDER_LINES.c.order_id == bindparam("order_id"))
     .order_by(ORDER_LINES.c.position)
 )
-SELECT_HISTORY: Select[Any] = (
+SELECT_HISTORY: Select[Any] = prepare_statement(
     select(
         col(OrderStatusChange.status),
         col(OrderStatusChange.created_at).label("at"),
@@ -85,7 +91,13 @@ CONDITIONS: dict[str, ColumnElement[bool]] = {
 
 @cache
 def apply_conditions(statement: Select[Any], *parameter_names: str) -> Select[Any]:
-    return statement.where(*(CONDITIONS[name] for name in parameter_names if name in CONDITIONS))
+    filtered = statement.where(
+        *(CONDITIONS[name] for name in parameter_names if name in CONDITIONS)
+    )
+    # The best plan for an admin's filter or for a search depends on its value.
+    is_lookup = {"order_id", "owner_id"} & set(parameter_names)
+    is_search = "matching_buyer_ids" in parameter_names
+    return prepare_statement(filtered) if is_lookup and not is_search else filtered
 
 
 def build_owner_parameters(user: AuthenticatedUser) -> dict[str, Any]:

@@ -244,6 +244,7 @@ def create_design_table() -> None:
             postgresql_ops={"search_key": "gin_trgm_ops"},
         ),
         sa.Index("ix_designs_name_vector", "name_vector", postgresql_using="gin"),
+        sa.Index("ix_designs_collection_ids", "collection_ids", postgresql_using="gin"),
     )
     op.create_index(
         "ix_designs_key", "designs", [sa.text("length(search_key)"), "search_key", "id"]

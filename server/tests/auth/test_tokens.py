@@ -5,6 +5,7 @@ import pytest
 from httpx import AsyncClient, Response
 
 from karatline.auth import tokens
+from karatline.database import get_current_time
 from tests.support.users import SignedInUser, get_bearer_header, log_in
 
 
@@ -67,6 +68,17 @@ async def test_expired_access_token_is_refused(
     login = await log_in(client, buyer.user.email)
 
     assert (await client.get("/me", headers=get_bearer_header(login))).status_code == 401
+
+
+async def test_access_token_expires_after_it_was_accepted(
+    buyer: SignedInUser, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    assert (await buyer.client.get("/me")).status_code == 200
+    expiry_time = get_current_time() + tokens.ACCESS_TOKEN_LIFETIME
+
+    monkeypatch.setattr(tokens, "get_current_time", lambda: expiry_time)
+
+    assert (await buyer.client.get("/me")).status_code == 401
 
 
 @pytest.mark.parametrize("header", [b"Bearer", b"Bearer a.b.c", b"Bearer \xff", b"Basic abc"])

@@ -1,6 +1,7 @@
 import pytest
 
 from karatline.catalogue.models import Category
+from karatline.catalogue.search_query import MAX_COMPLETION_COUNT, MAX_MATCHING_KEY_COUNT
 from karatline.catalogue.search_tiers import RECENT_DESIGN_COUNT
 from karatline.database import Database
 from karatline.pagination import encode_cursor
@@ -178,3 +179,33 @@ async def test_search_by_name_skips_the_number_tiers(
         await buyer.client.get("/designs", params={"q": "court"})
 
     assert len(statements) == 4
+
+
+async def test_whole_number_reads_only_the_prefix_tier(
+    buyer: SignedInUser, database: Database, record_queries: RecordQueries
+) -> None:
+    await insert_design(database)
+
+    with record_queries() as statements:
+        assert await list_design_numbers(buyer.client, q="r-101") == ["R-101"]
+
+    assert len(statements) == 3
+
+
+@pytest.mark.parametrize("word_count", [MAX_COMPLETION_COUNT, MAX_COMPLETION_COUNT + 2])
+async def test_prefix_matches_each_word_that_completes_it(
+    buyer: SignedInUser, database: Database, word_count: int
+) -> None:
+    designs = [build_design(f"X-{index}", name=f"Halo{index} Ring") for index in range(word_count)]
+    await insert_designs(database, designs)
+
+    assert len(await list_design_numbers(buyer.client, q="halo ring")) == word_count
+
+
+async def test_number_substring_is_found_behind_many_prefix_matches(
+    buyer: SignedInUser, database: Database
+) -> None:
+    design_nos = [*(f"ABC-{index}" for index in range(MAX_MATCHING_KEY_COUNT + 1)), "X-ABC"]
+    await insert_designs(database, [build_design(design_no) for design_no in design_nos])
+
+    assert await list_design_numbers(buyer.client, q="abc") == design_nos

@@ -16,6 +16,7 @@ class RejectionCode(StrEnum):
     SIZE_REQUIRED = "size_required"
     SIZE_UNAVAILABLE = "size_unavailable"
     CART_FULL = "cart_full"
+    WISHLIST_FULL = "wishlist_full"
 
 
 class Edit(Schema):

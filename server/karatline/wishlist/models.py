@@ -3,6 +3,9 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
+# A phone stores the wishlist as one record, and Android cannot read one over 2 MB.
+MAX_ITEM_COUNT = 500
+
 
 class WishlistItem(SQLModel, table=True):
     """A removed item stays as a tombstone with a null `added_at`."""

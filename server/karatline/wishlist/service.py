@@ -17,7 +17,7 @@ from karatline.database import execute_statement, fetch_records, get_current_tim
 from karatline.edits.schemas import Edit, RejectionCode
 from karatline.edits.service import process_batch
 from karatline.edits.versions import Version, resolve_version
-from karatline.wishlist.models import WishlistItem
+from karatline.wishlist.models import MAX_ITEM_COUNT, WishlistItem
 from karatline.wishlist.schemas import (
     EditedWishlist,
     Wishlist,
@@ -33,7 +33,8 @@ SELECT_ITEMS = (
     .order_by(col(WishlistItem.added_at).desc(), col(WishlistItem.design_id))
 )
 SELECT_EDITED_DESIGNS = text("""
-    SELECT designs.id AS design_id, designs.active, item.added_at, item.edited_at, item.edit_id
+    SELECT designs.id AS design_id, designs.active, item.added_at, item.edited_at, item.edit_id,
+        (SELECT count(added_at) FROM wishlist_items WHERE user_id = :user_id) AS item_count
     FROM designs
     LEFT JOIN wishlist_items AS item ON item.user_id = :user_id AND item.design_id = designs.id
     WHERE designs.id = ANY(:design_ids)
@@ -52,6 +53,7 @@ class WishlistDraft:
 
     def __init__(self, rows: Iterable[Row[Any]]) -> None:
         self._rows = {row.design_id: row._asdict() for row in rows}
+        self._item_count = max((row["item_count"] for row in self._rows.values()), default=0)
         self.changed_rows: dict[UUID, dict[str, Any]] = {}
 
     def apply_edit(self, edit: Edit, edited_at: datetime) -> RejectionCode | None:
@@ -66,6 +68,10 @@ class WishlistDraft:
             return RejectionCode.DESIGN_INACTIVE
 
         added_at = None if edit.is_removed else row["added_at"] or edited_at
+        item_count = self._item_count + (added_at is not None) - (row["added_at"] is not None)
+        if item_count > MAX_ITEM_COUNT:
+            return RejectionCode.WISHLIST_FULL
+        self._item_count = item_count
         row.update(version._asdict(), added_at=added_at)
         self.changed_rows[edit.design_id] = row
         return None

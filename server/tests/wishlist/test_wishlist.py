@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from karatline.database import Database
+from karatline.wishlist.models import MAX_ITEM_COUNT
 from tests.support.ordering import (
     Json,
     build_edit,
@@ -112,3 +113,22 @@ async def test_query_count_does_not_grow_with_the_items(
         await edit_wishlist(buyer, *map(build_edit, design_ids))
 
     assert len(statements) == 6
+
+
+async def test_full_wishlist_takes_a_design_only_after_a_removal(
+    buyer: SignedInUser, database: Database
+) -> None:
+    *saved_ids, refused_id, accepted_id = await insert_numbered_designs(
+        database, MAX_ITEM_COUNT + 2
+    )
+    await edit_wishlist(buyer, *map(build_edit, saved_ids))
+
+    wishlist = await edit_wishlist(
+        buyer,
+        build_edit(refused_id),
+        build_edit(saved_ids[0], isRemoved=True),
+        build_edit(accepted_id),
+    )
+
+    assert get_rejection_codes(wishlist) == ["wishlist_full"]
+    assert {item["designId"] for item in wishlist["items"]} == {*saved_ids[1:], accepted_id}

@@ -6,6 +6,7 @@ const REASONS_BY_CODE = {
   design_inactive: 'it is no longer available',
   size_required: 'it now needs a size',
   size_unavailable: 'that size is no longer available',
+  wishlist_full: 'your wishlist is full',
   cart_full: `the cart holds at most ${MAX_LINE_COUNT} lines`,
 };
 

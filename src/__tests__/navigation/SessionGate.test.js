@@ -40,7 +40,7 @@ test('an unreadable keychain offers a retry and keeps the session', async () => 
   platform.tokenStorage.loadTokens.mockRejectedValueOnce(new Error('locked'));
   await renderApp({ platform });
 
-  await press('Try again');
+  await press('Retry');
 
   expect(getTabTitles()).toContain('Home');
 });

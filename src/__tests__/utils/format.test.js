@@ -1,5 +1,6 @@
 import {
   formatAmount,
+  formatCount,
   formatRelativeTime,
   formatWeight,
 } from '../../utils/format';
@@ -16,16 +17,24 @@ test.each([
   expect(formatAmount(value, currency)).toBe(expected);
 });
 
-test('formats a weight to 3 places', () => {
-  expect(formatWeight(3996)).toBe('3,996.000 g');
+test('formats a weight to 3 places, joined to its unit', () => {
+  expect(formatWeight(3996)).toBe('3,996.000\u00a0g');
 });
 
 test.each([
-  ['2027-01-10T11:59:40', 'Just now'],
-  ['2027-01-10T11:48:00', '12 min ago'],
-  ['2027-01-10T09:05:00', 'Today, 9:05'],
+  [1, '1 piece'],
+  [999, '999 pieces'],
+  [20000, '20,000 pieces'],
+])('formats a count of %d as "%s"', (count, expected) => {
+  expect(formatCount(count, 'piece')).toBe(expected);
+});
+
+test.each([
+  ['2027-01-10T11:59:40', 'Just\u00a0now'],
+  ['2027-01-10T11:48:00', '12\u00a0min\u00a0ago'],
+  ['2027-01-10T09:05:00', 'Today,\u00a09:05'],
   ['2027-01-09T09:05:00', 'Yesterday'],
-  ['2026-12-21T09:05:00', '21 Dec 2026'],
+  ['2026-12-21T09:05:00', '21\u00a0Dec\u00a02026'],
 ])('describes %s at noon on 10 January as "%s"', (time, expected) => {
   jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00') });
 

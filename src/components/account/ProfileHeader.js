@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants';
 import { getInitials } from '../../features/account/getInitials';
+import { formatPhone } from '../../utils/format';
 import { AppBar, Text } from '../common';
 
 const MONOGRAM_SIZE = 60;
@@ -11,8 +12,7 @@ const MAX_HEADING_LENGTH = 28;
 const ProfileHeader = ({ user }) => {
   const contactName =
     user.contactName !== user.businessName && user.contactName;
-  const unbreakablePhone = user.phone.replaceAll(' ', '\u00a0');
-  const contact = compact([contactName, unbreakablePhone]).join(' · ');
+  const contact = compact([contactName, formatPhone(user.phone)]).join(' · ');
   return (
     <AppBar>
       <View style={styles.row}>

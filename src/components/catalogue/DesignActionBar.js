@@ -12,13 +12,8 @@ import { selectIsShowroomMode } from '../../features/preferences/preferencesSlic
 import { priceDesign } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { navigateToTab } from '../../navigation/navigateToTab';
-import { formatCount } from '../../utils/format';
+import { formatSizeQuantities } from '../../utils/format';
 import { Button, Text } from '../common';
-
-const describeLines = lines =>
-  lines[0].size === null
-    ? formatCount(lines[0].qty, 'piece')
-    : `Size ${lines.map(({ size, qty }) => `${size} (${qty})`).join(', ')}`;
 
 /** Design detail's footer: what the cart holds, the estimate and "Add to cart". */
 const DesignActionBar = ({ design }) => {
@@ -40,12 +35,12 @@ const DesignActionBar = ({ design }) => {
             numberOfLines={2}
             style={styles.cartText}
           >
-            {`In your cart: ${describeLines(lines)}`}
+            {`In your cart: ${formatSizeQuantities(lines)}`}
           </Text>
           <Button
             variant="text"
             size="small"
-            label="Open cart"
+            label="View cart"
             onPress={() => navigateToTab(navigation, 'Cart')}
           />
         </View>

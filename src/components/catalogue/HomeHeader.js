@@ -10,6 +10,7 @@ import { selectIsShowroomMode } from '../../features/preferences/preferencesSlic
 import { AppBar, Icon, IconButton, Text, Touchable, Wordmark } from '../common';
 import NotificationBell from '../notifications/NotificationBell';
 import RatesStrip from './RatesStrip';
+import ShowroomStrip from './ShowroomStrip';
 
 /** Home's bar: the ways to find a design, above the metal `rates`. */
 const HomeHeader = ({ rates }) => {
@@ -62,7 +63,11 @@ const HomeHeader = ({ rates }) => {
           />
         </View>
       </AppBar>
-      {rates.length > 0 && !isShowroomMode && <RatesStrip rates={rates} />}
+      {isShowroomMode ? (
+        <ShowroomStrip />
+      ) : (
+        rates.length > 0 && <RatesStrip rates={rates} />
+      )}
     </>
   );
 };

@@ -6,7 +6,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, PURITIES, sizes, spacing } from '../../constants';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, formatMetalName } from '../../utils/format';
 import { BottomSheet, Divider, ListRow, Text, Touchable } from '../common';
 
 const ZERO_DECIMALS = /\.00$/;
@@ -57,7 +57,7 @@ const RatesStrip = ({ rates }) => {
         {sortedRates.map(({ purity, ratePerGram, updatedAt }) => (
           <Fragment key={purity}>
             <ListRow
-              title={purity}
+              title={formatMetalName(purity)}
               subtitle={`Set ${formatDateTime(updatedAt)}`}
               right={
                 <Text variant="bodyStrong">{`${formatAmount(ratePerGram)} per g`}</Text>

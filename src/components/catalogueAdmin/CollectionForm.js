@@ -29,7 +29,7 @@ const CoverField = ({ control }) => {
       label="Cover"
       hint={
         field.value
-          ? 'Tap the cover to remove it, then add another.'
+          ? 'Tap the cover to replace or remove it.'
           : 'Optional. Buyers see it on their Home screen.'
       }
       error={fieldState.error?.message}
@@ -91,7 +91,7 @@ const CollectionForm = ({ title, collection }) => {
           control={form.control}
           name="active"
           title="Active"
-          subtitle="Buyers can open it. Either way, its designs stay in All designs."
+          subtitle="Shown to buyers. When it is off, its designs still show in All designs."
         />
       </Card>
     </Screen>

@@ -45,15 +45,15 @@ const describeFailures = failedPhotos =>
 const PhotoField = ({ label, hint, error, maxCount, urls, onChange }) => {
   const { openSettings } = usePlatform();
   const uploads = usePhotoUploads(urls, onChange);
+  const isSingle = maxCount === 1;
   const { pickPhotos, deniedSource } = usePhotoPicker({
     maxDimension: MAX_PHOTO_DIMENSION,
-    limit: maxCount - urls.length,
-    onPick: uploads.addFiles,
+    limit: isSingle ? 1 : maxCount - urls.length,
+    onPick: isSingle ? uploads.replaceFiles : uploads.addFiles,
   });
   const [openSheet, setOpenSheet] = useState(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
-  const isSingle = maxCount === 1;
   const isWide = isSingle || urls.length === 0;
   const cellStyle = [styles.cell, isWide && styles.wideCell];
   const tileStyle = isWide ? styles.wideTile : styles.tile;
@@ -129,6 +129,7 @@ const PhotoField = ({ label, hint, error, maxCount, urls, onChange }) => {
         title={getPhotoName(selectedIndex)}
         uploads={uploads}
         index={selectedIndex}
+        onReplace={isSingle && (() => setOpenSheet('source'))}
         isVisible={openSheet === 'photo'}
         onClose={closeSheet}
       />

@@ -1,12 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { OptionSheet } from '../common';
 
 /** The actions on the photo at `index` of `uploads`, from `usePhotoUploads`. */
-const PhotoOptionSheet = ({ uploads, index, ...sheetProps }) => {
+const PhotoOptionSheet = ({ uploads, index, onReplace, ...sheetProps }) => {
   const { photos, movePhoto, removePhoto, retryPhoto } = uploads;
   const actions = [
     photos[index]?.error && {
@@ -30,6 +31,7 @@ const PhotoOptionSheet = ({ uploads, index, ...sheetProps }) => {
       icon: ArrowRight,
       run: () => movePhoto(index, index + 1),
     },
+    onReplace && { label: 'Replace photo', icon: ImagePlus, run: onReplace },
     { label: 'Remove photo', icon: Trash, run: () => removePhoto(index) },
   ].filter(Boolean);
 

@@ -1,14 +1,17 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { formatBuyerName } from '../../features/orders/orderSteps';
-import { Button, Card, ListRow, useToast } from '../common';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { createEmailUrl, createPhoneUrl } from '../../utils/contactUrls';
+import { formatPhone } from '../../utils/format';
+import { Button, Card, ListRow } from '../common';
 
 const describeBuyer = ({ contactName, phone, email, deliveryAddress, taxId }) =>
   [
-    [contactName, phone].filter(Boolean).join(' · '),
+    [contactName, formatPhone(phone)].filter(Boolean).join(' · '),
     email,
     deliveryAddress,
     taxId && `Tax ID ${taxId}`,
@@ -18,21 +21,17 @@ const describeBuyer = ({ contactName, phone, email, deliveryAddress, taxId }) =>
 
 /** The `buyer` details that an order froze. `canContact` adds Call and E-mail. */
 const OrderBuyerCard = ({ buyer, canContact }) => {
-  const showToast = useToast();
-  const openUrl = url =>
-    Linking.openURL(url).catch(() =>
-      showToast({ message: 'No app on this phone can open that.' }),
-    );
+  const openUrl = useOpenUrl();
   const contactActions = [
     buyer.phone && {
       label: 'Call',
       icon: Phone,
-      url: `tel:${buyer.phone.replace(/[^+\d]/g, '')}`,
+      url: createPhoneUrl(buyer.phone),
     },
     buyer.email && {
       label: 'E-mail',
       icon: Mail,
-      url: `mailto:${buyer.email.split('@').map(encodeURIComponent).join('@')}`,
+      url: createEmailUrl(buyer.email),
     },
   ].filter(Boolean);
 

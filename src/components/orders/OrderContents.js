@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
+import SupplierCard from '../account/SupplierCard';
 import { Card, List, Text } from '../common';
 import OrderBuyerCard from './OrderBuyerCard';
 import OrderLinesCard from './OrderLinesCard';
@@ -37,6 +38,7 @@ const OrderContents = ({ order, isAdmin, isRefreshing, onRefresh }) => {
     <View style={styles.stack}>
       {isAdmin ? timeline : buyerCard}
       <OrderRatesCard order={order} />
+      {!isAdmin && <SupplierCard />}
     </View>
   );
 

@@ -1,12 +1,17 @@
 import uniqBy from 'lodash/uniqBy';
 import Lock from 'lucide-react-native/icons/lock';
+import { useSelector } from 'react-redux';
+import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { Card, ListRow } from '../common';
 
 const OrderRatesCard = ({ order }) => {
   const formatAmount = useAmountFormatter(order.currency);
-  const rates = uniqBy(order.lines, 'purity').map(
-    line => `${line.purity} rate per g: ${formatAmount(line.rateUsed)}`,
+  const isShowroomMode = useSelector(selectIsShowroomMode);
+  const rates = uniqBy(order.lines, 'purity').map(line =>
+    isShowroomMode
+      ? `${line.purity} rate hidden`
+      : `${line.purity} at ${formatAmount(line.rateUsed)} per g`,
   );
   return (
     <Card padding="horizontal">

@@ -4,7 +4,6 @@ import { spacing } from '../../constants';
 import { useApiForm } from '../../hooks/useApiForm';
 import {
   formatChange,
-  getMetalName,
   isLargeChange,
   rateSchema,
 } from '../../features/rates/rateRules';
@@ -12,7 +11,11 @@ import { selectCurrency } from '../../hooks/useAmountFormatter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSetRateMutation } from '../../store/api';
 import { parseDecimal } from '../../utils/decimalInput';
-import { formatAmount, getCurrencySymbol } from '../../utils/format';
+import {
+  formatAmount,
+  formatMetalName,
+  getCurrencySymbol,
+} from '../../utils/format';
 import {
   Button,
   FormTextField,
@@ -35,7 +38,7 @@ const RateEditor = ({ purity, currentRate, onClose }) => {
       title: `Change the ${purity} rate by ${formatChange(currentRate, rate)}?`,
       message:
         `From ${formatAmount(currentRate, currency)} to ${formatAmount(rate, currency)}. ` +
-        'Check that this is the rate for 1 gram, not for 10: new orders are placed at it.',
+        'New orders will use it, so check that it is the rate for 1 gram, not for 10 grams.',
       confirmLabel: 'Change rate',
       cancelLabel: 'Keep editing',
     });
@@ -58,7 +61,7 @@ const RateEditor = ({ purity, currentRate, onClose }) => {
     <View style={styles.editor}>
       <FormTextField
         {...form.getFieldProps('ratePerGram')}
-        label={`${getMetalName(purity)} rate`}
+        label={`${formatMetalName(purity)} rate`}
         inputMode="decimal"
         prefix={getCurrencySymbol(currency)}
         suffix="per gram"

@@ -2,9 +2,8 @@ import { isToday } from 'date-fns/isToday';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
-import { getMetalName } from '../../features/rates/rateRules';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
-import { formatRelativeTime } from '../../utils/format';
+import { formatMetalName, formatRelativeTime } from '../../utils/format';
 import { Icon, Text, Touchable } from '../common';
 
 /** The `rate` of `purity`, if it has one, and its age. A press edits it. */
@@ -16,14 +15,14 @@ const RateRow = ({ purity, rate, disabled, onPress }) => {
 
   return (
     <Touchable
-      accessibilityLabel={`${getMetalName(purity)}, ${amount}, ${age}`}
+      accessibilityLabel={`${formatMetalName(purity)}, ${amount}, ${age}`}
       accessibilityHint="Edits the rate"
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
     >
       <View style={styles.metal}>
-        <Text variant="bodyStrong">{getMetalName(purity)}</Text>
+        <Text variant="bodyStrong">{formatMetalName(purity)}</Text>
         <Text
           variant="caption"
           color={isCurrent ? colors.textSecondary : colors.warningText}

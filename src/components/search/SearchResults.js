@@ -42,7 +42,7 @@ const SearchResults = ({ searchText, onResultPress }) => {
     <InlineMessage
       tone="info"
       icon={WifiOff}
-      message="No connection. Searching only the designs saved on this phone."
+      message="Searching only the designs saved on this phone."
       actionLabel="Retry"
       onAction={isOnline ? query.refetch : undefined}
       style={styles.notice}

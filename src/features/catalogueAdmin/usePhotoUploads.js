@@ -66,6 +66,10 @@ export const usePhotoUploads = (urls, onChange) => {
       changeUrls(current => [...current, ...files.map(file => file.uri)]);
       files.forEach(uploadFile);
     },
+    replaceFiles: files => {
+      changeUrls(() => files.map(file => file.uri));
+      files.forEach(uploadFile);
+    },
     retryPhoto: photo => uploadFile(photo.file),
     removePhoto: index =>
       changeUrls(current => current.filter((url, other) => other !== index)),

@@ -46,6 +46,3 @@ export const addPreviousRates = changes =>
       .slice(index + 1)
       .find(({ purity }) => purity === change.purity)?.ratePerGram,
   }));
-
-export const getMetalName = purity =>
-  `${purity} ${purity === '925' ? 'silver' : 'gold'}`;

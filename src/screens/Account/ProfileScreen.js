@@ -4,10 +4,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import PreferenceRows from '../../components/account/PreferenceRows';
 import ProfileHeader from '../../components/account/ProfileHeader';
+import SupplierCard from '../../components/account/SupplierCard';
 import { Button, ListRow, RowGroup } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { spacing } from '../../constants';
@@ -52,15 +54,22 @@ const ProfileScreen = ({ navigation }) => {
           title="Your data"
           onPress={() => navigation.navigate('YourData')}
         />
-        {isBuyer && (
+        {isBuyer ? (
           <ListRow
             icon={FileText}
             title="Recent quotations"
             onPress={() => navigation.navigate('RecentQuotations')}
           />
+        ) : (
+          <ListRow
+            icon={Store}
+            title="Supplier details"
+            onPress={() => navigation.navigate('AdminSupplier')}
+          />
         )}
       </RowGroup>
       <PreferenceRows hasShowroomMode={isBuyer} />
+      {isBuyer && <SupplierCard />}
       <Button
         variant="outline"
         icon={LogOut}

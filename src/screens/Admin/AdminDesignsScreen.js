@@ -99,7 +99,7 @@ const AdminDesignsScreen = ({ navigation }) => {
       }
       barContent={
         <SearchField
-          placeholder="Search by number or name"
+          placeholder="Design number or name"
           value={text}
           onChangeText={changeText}
         />

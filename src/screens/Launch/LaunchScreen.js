@@ -13,7 +13,7 @@ const LaunchScreen = ({ hasFailed, onRetry }) => (
           Karatline could not open its saved data. Unlock your phone, check that
           the app is up to date, and try again.
         </Text>
-        <Button variant="outline" label="Try again" onPress={onRetry} />
+        <Button variant="outline" label="Retry" onPress={onRetry} />
       </>
     )}
   </View>

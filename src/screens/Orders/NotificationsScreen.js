@@ -51,8 +51,8 @@ const NotificationsScreen = ({ navigation }) => {
       title="No notifications yet"
       message={
         isAdmin
-          ? 'You are told here when a buyer places or cancels an order.'
-          : 'You are told here each time an order moves on.'
+          ? 'New and cancelled orders appear here as they happen.'
+          : 'Updates on your orders appear here as they happen.'
       }
       actionLabel="See orders"
       onAction={() =>

@@ -18,7 +18,7 @@ const OrdersScreen = ({ navigation }) => {
             icon={Package}
             title="No orders yet"
             message="Follow each order here, from confirmation to delivery."
-            actionLabel="Browse designs"
+            actionLabel="Browse collections"
             onAction={() => navigateToHome(navigation)}
           />
         }

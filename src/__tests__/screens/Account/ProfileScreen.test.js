@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   createFakePlatform,
   createFakeServer,
@@ -16,6 +17,12 @@ const renderProfile = async options => {
   return app;
 };
 
+const createServerWithSupplierPhone = () => {
+  const server = createFakeServer();
+  server.supplier.phone = '+91 98190 24680';
+  return server;
+};
+
 const getSwitch = name => screen.getByRole('switch', { name });
 
 describe('Profile', () => {
@@ -27,6 +34,33 @@ describe('Profile', () => {
     expect(getSwitch('Order notifications')).toBeChecked();
     expect(screen.queryByText('Showroom mode')).toBeNull();
     expect(screen.queryByText('Recent quotations')).toBeNull();
+  });
+
+  test('leads an admin to the supplier details', async () => {
+    const server = createFakeServer();
+    await renderProfile({ server, user: server.admin });
+
+    await press('Supplier details');
+
+    expect(screen.getByDisplayValue(server.supplier.name)).toBeOnTheScreen();
+  });
+
+  test('dials the supplier', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderProfile({ server: createServerWithSupplierPhone() });
+
+    await press('Call your supplier');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+919819024680');
+  });
+
+  test('hides the supplier in showroom mode', async () => {
+    const server = createServerWithSupplierPhone();
+    await renderProfile({ server });
+
+    await press('Showroom mode', 'switch');
+
+    expect(screen.queryByText(server.supplier.name)).toBeNull();
   });
 
   test('saves the notification switch to the account', async () => {

@@ -57,6 +57,21 @@ test('a collection loses its cover and becomes inactive', async () => {
   expect(screen.getByText('Inactive')).toBeOnTheScreen();
 });
 
+test('a picked photo replaces the cover', async () => {
+  const { server, platform } = await openCollections();
+  platform.imagePicker.takePhoto.mockResolvedValue(createPhotoFile('a.jpg'));
+  await press(/^Bridal/);
+  await press('Cover');
+  await press('Replace photo');
+  await press('Take a photo');
+
+  await press('Save collection');
+
+  expect(getRequestBodies(server, 'PATCH /collections/*')).toEqual([
+    { coverImageUrl: getImageUrl(1) },
+  ]);
+});
+
 test('a new order is saved', async () => {
   const { server } = await openCollections();
   await moveTempleUp();

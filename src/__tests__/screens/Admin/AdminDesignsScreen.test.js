@@ -5,7 +5,7 @@ import { fillFields, openAdminScreen } from '../../support/catalogueAdmin';
 test('the search text and the status filter are sent together', async () => {
   const { server } = await openAdminScreen('Designs');
 
-  await fillFields({ 'Search by number or name': ' r-10 ' });
+  await fillFields({ 'Design number or name': ' r-10 ' });
   await press('Inactive', 'radio');
 
   expect(server.getRequests('GET /designs').at(-1).params).toMatchObject({
@@ -19,7 +19,7 @@ test('a search without results offers all designs again', async () => {
   server.on('GET /designs', ({ params }, next) =>
     params.q ? { items: [], nextCursor: null } : next(),
   );
-  await fillFields({ 'Search by number or name': 'zzz' });
+  await fillFields({ 'Design number or name': 'zzz' });
   await advanceTime();
   expect(screen.getByText('No designs match')).toBeOnTheScreen();
 

@@ -63,6 +63,17 @@ test('showroom mode hides the rates, and the amounts of a design', async () => {
   expect(screen.queryByText(/₹|Making/)).toBeNull();
 });
 
+test('Home names showroom mode and leads to its switch', async () => {
+  await renderApp({ server: createServer() });
+  await openTab('Profile');
+  await press(/Showroom mode/, 'switch');
+  await openTab('Home');
+
+  await press('Showroom mode is on');
+
+  expect(screen.getByRole('switch', { name: /Showroom mode/ })).toBeVisible();
+});
+
 test('an empty catalogue is being prepared, until a design is added', async () => {
   const { server } = await renderApp({
     server: createFakeServer({ designs: [] }),

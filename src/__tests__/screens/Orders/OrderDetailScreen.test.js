@@ -29,7 +29,7 @@ test('it shows the lines, remarks, note and frozen rate', async () => {
   expect(screen.getByText('R-101 · Size 14')).toBeOnTheScreen();
   expect(screen.getByText('Matte finish')).toBeOnTheScreen();
   expect(screen.getByText('Needed before Diwali')).toBeOnTheScreen();
-  expect(screen.getByText('22K rate per g: ₹6,000.00')).toBeOnTheScreen();
+  expect(screen.getByText('22K at ₹6,000.00 per g')).toBeOnTheScreen();
   expect(screen.getByTestId('total-amount')).toHaveTextContent('₹52,000.00');
 });
 

@@ -24,7 +24,7 @@ const BuyerActions = ({ buyer }) => {
       {!buyer.active && (
         <InlineMessage
           tone="warning"
-          message="This buyer is disabled and cannot sign in."
+          message="This buyer cannot sign in until you enable them again."
         />
       )}
       <Card padding="horizontal">
@@ -34,7 +34,7 @@ const BuyerActions = ({ buyer }) => {
           icon={KeyRound}
           title="Set a temporary password"
           subtitle={
-            buyer.mustChangePassword && 'They have not chosen their own yet.'
+            buyer.mustChangePassword && 'The last one is still in use'
           }
           onPress={() => setIsPasswordSheetVisible(true)}
         />

@@ -58,7 +58,7 @@ const DesignForm = ({ title, design, collections, defaultMakingType }) => {
   const [defaultValues] = useState(() =>
     design
       ? convertDesignToValues(design)
-      : createEmptyValues(defaultMakingType),
+      : createEmptyValues(defaultMakingType, collections),
   );
 
   const saveDesign = body =>

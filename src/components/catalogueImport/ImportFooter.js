@@ -10,7 +10,7 @@ const ImportFooter = ({ catalogueImport }) => {
     return (
       <Button
         icon={FileUp}
-        label={file ? 'Choose a file again' : 'Choose a file'}
+        label={file ? 'Choose another file' : 'Choose a file'}
         disabled={step === 'checking'}
         onPress={pickFile}
       />

@@ -39,12 +39,12 @@ const ImportGuide = () => {
         <ListRow
           icon={FileSpreadsheet}
           title="One row for each design"
-          subtitle="An Excel or CSV file of up to 50,000 rows."
+          subtitle="Excel or CSV, up to 50,000 rows."
         />
         <Divider />
         <ListRow
           icon={RefreshCw}
-          title="Known design numbers are updated"
+          title="Existing designs are updated"
           subtitle="Photos, and any column that you leave out, stay as they are."
         />
         <Divider />

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import {
   Animated,
   Keyboard,
@@ -16,6 +16,7 @@ import { IsSheetOpenContext } from '../../hooks/useAutoFocus';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useSheetTransition } from '../../hooks/useSheetTransition';
 import IconButton from './IconButton';
+import { OverlayActionsContext } from './overlayContexts';
 import OverlayLayer from './OverlayLayer';
 import Text from './Text';
 import ToastOutlet from './ToastOutlet';
@@ -49,6 +50,14 @@ const BottomSheet = ({
       Keyboard.dismiss();
     }
   }, [isVisible]);
+
+  // An earlier toast would cover the sheet's controls.
+  const { dismissToast } = useContext(OverlayActionsContext);
+  useEffect(() => {
+    if (isVisible) {
+      dismissToast();
+    }
+  }, [dismissToast, isVisible]);
 
   if (!isMounted) {
     return null;

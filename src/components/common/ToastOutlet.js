@@ -10,7 +10,7 @@ import Toast from './Toast';
  * tab bar. The outlet that became active last shows the toast, `bottomInset`
  * points higher.
  */
-const ToastOutlet = ({ isActive, bottomInset = 0 }) => {
+const ToastOutlet = ({ isActive, routeName, bottomInset = 0 }) => {
   const outletId = useId();
   const { registerOutlet, dismissToast } = useContext(OverlayActionsContext);
   const { toast, activeOutletId } = useContext(ToastContext);
@@ -19,6 +19,14 @@ const ToastOutlet = ({ isActive, bottomInset = 0 }) => {
     () => (isActive ? registerOutlet(outletId) : undefined),
     [isActive, outletId, registerOutlet],
   );
+
+  const isTargetReached =
+    isActive && routeName !== undefined && toast?.targetRouteName === routeName;
+  useEffect(() => {
+    if (isTargetReached) {
+      dismissToast();
+    }
+  }, [dismissToast, isTargetReached]);
 
   return (
     toast &&

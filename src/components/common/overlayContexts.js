@@ -12,5 +12,9 @@ export const ToastContext = createContext(null);
  */
 export const useConfirm = () => useContext(OverlayActionsContext).confirm;
 
-/** Returns `showToast({message, actionLabel, onAction})`, which replaces any earlier toast. */
+/**
+ * Returns `showToast({message, actionLabel, onAction, targetRouteName})`, which
+ * replaces any earlier toast. `targetRouteName` is the route that `onAction`
+ * opens; reaching it in another way dismisses the toast.
+ */
 export const useToast = () => useContext(OverlayActionsContext).showToast;

@@ -60,6 +60,7 @@ const Screen = ({
   children,
 }) => {
   const goBack = useGoBack();
+  const route = useRoute();
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
@@ -95,7 +96,7 @@ const Screen = ({
           {children}
         </View>
       )}
-      <ToastOutlet isActive={isFocused} bottomInset={contentInset} />
+      <ToastOutlet isActive={isFocused} routeName={route.name} bottomInset={contentInset} />
       {Boolean(footer) && (
         <View
           style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}

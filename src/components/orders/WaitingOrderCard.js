@@ -33,9 +33,10 @@ const WaitingOrderCard = ({ order }) => {
       </Touchable>
       <View style={styles.actionRow}>
         <Touchable onPress={openOrder} style={styles.figures}>
-          <Text variant="smallMedium">
-            {`${formatCount(order.totalPieces, 'piece')} · ${formatWeight(order.totalNet)}`}
+          <Text variant="smallStrong">
+            {formatCount(order.totalPieces, 'piece')}
           </Text>
+          <Text variant="caption">{`${formatWeight(order.totalNet)} net`}</Text>
         </Touchable>
         {nextStatus && (
           <StatusChangeButton

@@ -32,6 +32,7 @@ const MoveAllButton = ({ designs }) => {
       showToast({
         message: `${formatCount(movedDesigns.length, 'design')} moved to cart`,
         actionLabel: 'View cart',
+        targetRouteName: 'Cart',
         onAction: () => navigation.navigate('Cart'),
       });
     }

@@ -79,7 +79,8 @@ export const designSchema = object({
   active: boolean(),
 });
 
-export const createEmptyValues = defaultMakingType => ({
+/** A supplier's only collection is preselected: buyers do not see it until it has a design. */
+export const createEmptyValues = (defaultMakingType, collections) => ({
   imageUrls: [],
   designNo: '',
   name: '',
@@ -91,7 +92,7 @@ export const createEmptyValues = defaultMakingType => ({
   netWeight: '',
   makingType: defaultMakingType,
   makingCharge: '',
-  collectionIds: [],
+  collectionIds: collections.length === 1 ? [collections[0].id] : [],
   isNewArrival: true,
   active: true,
 });

@@ -1,9 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatCount, formatTime } from '../../utils/format';
+import { formatCount, formatInteger, formatTime } from '../../utils/format';
 
 /** The server stops counting at `countLimit`. */
 export const formatBoundedCount = (count, countLimit) =>
-  count >= countLimit ? `${countLimit}+` : String(count);
+  count >= countLimit ? `${formatInteger(countLimit)}+` : formatInteger(count);
 
 export const describeActiveCount = (count, countLimit) =>
   count === 0 ? 'None yet' : `${formatBoundedCount(count, countLimit)} active`;
@@ -15,7 +15,7 @@ export const describeRatesAge = updatedAt => {
   const dayCount = differenceInCalendarDays(new Date(), new Date(updatedAt));
   return dayCount > 0
     ? `${formatCount(dayCount, 'day')} old`
-    : `Set today, ${formatTime(updatedAt)}`;
+    : `Today, ${formatTime(updatedAt)}`;
 };
 
 /** Returns the first day's steps in the order in which they build on each other. */

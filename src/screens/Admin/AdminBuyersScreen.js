@@ -33,7 +33,7 @@ const AdminBuyersScreen = ({ navigation }) => {
     <EmptyState
       icon={SearchX}
       title="No buyers match"
-      message="Try another name, phone number or e-mail address."
+      message="Try another name, e-mail address or phone number."
       actionLabel="Show all buyers"
       onAction={() => changeText('')}
     />

@@ -67,7 +67,7 @@ const HomeScreen = ({ navigation }) => {
   const empty = hasDesigns ? (
     <InlineMessage
       tone="info"
-      message="Your supplier has not made any collections yet. All designs lists the whole catalogue."
+      message="There are no collections yet. Tap All designs to see the whole catalogue."
     />
   ) : (
     <QueryState query={query} skeleton={<HomeSkeleton />}>

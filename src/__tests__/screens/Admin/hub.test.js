@@ -69,7 +69,7 @@ test('a count at the limit is shown as a lower bound', async () => {
 
   await renderHub(server);
 
-  expect(screen.getByText('10000+ active')).toBeOnTheScreen();
+  expect(screen.getByText('10,000+ active')).toBeOnTheScreen();
 });
 
 test('Retry loads the Hub after a failure', async () => {

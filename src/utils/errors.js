@@ -7,7 +7,7 @@ export const OFFLINE_ERROR = {
   message: 'The device has no network connection.',
 };
 
-const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const DEFAULT_MESSAGE = 'Something went wrong. Please\u00a0try\u00a0again.';
 
 const MESSAGES_BY_CODE = {
   offline: OFFLINE_MESSAGE,

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import sumBy from 'lodash/sumBy';
 
 export const DEFAULT_CURRENCY = 'INR';
 
@@ -57,8 +58,8 @@ export const formatLineName = ({ designNo, size }) =>
 
 /** Describes the lines of one design: "Size 12 (2), 14 (4)", or "2 pieces" without sizes. */
 export const formatSizeQuantities = lines =>
-  lines[0].size === null
-    ? formatCount(lines[0].qty, 'piece')
+  lines.some(line => line.size === null)
+    ? formatCount(sumBy(lines, 'qty'), 'piece')
     : `Size ${lines.map(({ size, qty }) => preventWrap(`${size} (${qty})`)).join(', ')}`;
 
 export const formatDate = time => format(new Date(time), 'd MMM yyyy');

@@ -33,9 +33,7 @@ const BuyerActions = ({ buyer }) => {
         <ListRow
           icon={KeyRound}
           title="Set a temporary password"
-          subtitle={
-            buyer.mustChangePassword && 'The last one is still in use'
-          }
+          subtitle={buyer.mustChangePassword && 'The last one is still in use'}
           onPress={() => setIsPasswordSheetVisible(true)}
         />
         <Divider />

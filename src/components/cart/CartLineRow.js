@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
-  size: { minWidth: 62, maxWidth: '28%' },
+  size: { width: '22%' },
   figures: { flexGrow: 1, alignItems: 'flex-end' },
   removeAction: {
     flex: 1,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants';
 import {
   LINE_ERROR_MESSAGES,
@@ -7,6 +8,7 @@ import {
 } from '../../features/cart/cartRules';
 import { useCartDraft } from '../../features/cart/useCartDraft';
 import { useRemoveLines } from '../../features/cart/useRemoveLines';
+import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { calculateLineWeight } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { navigateToTab } from '../../navigation/navigateToTab';
@@ -62,6 +64,7 @@ const CartSheet = ({ design, isVisible, onClose }) => {
   const confirm = useConfirm();
   const showToast = useToast();
   const formatAmount = useAmountFormatter();
+  const isShowroomMode = useSelector(selectIsShowroomMode);
   const removeLines = useRemoveLines();
   const draft = useCartDraft(design);
   const { totalPieces, totalAmount } = draft.totals;
@@ -75,6 +78,7 @@ const CartSheet = ({ design, isVisible, onClose }) => {
       message: `${design.designNo}: ${pieces} in your cart`,
       ...(!isCartOpen && {
         actionLabel: 'View cart',
+        targetRouteName: 'Cart',
         onAction: () => navigateToTab(navigation, 'Cart'),
       }),
     });
@@ -111,7 +115,10 @@ const CartSheet = ({ design, isVisible, onClose }) => {
     return (
       <Button
         label={draft.isInCart ? `Update to ${pieces}` : `Add ${pieces}`}
-        trailingLabel={`${totalAmount === null ? '' : '≈ '}${formatAmount(totalAmount)}`}
+        trailingLabel={
+          !isShowroomMode &&
+          `${totalAmount === null ? '' : '≈ '}${formatAmount(totalAmount)}`
+        }
         disabled={draft.isCartFull}
         onPress={save}
       />

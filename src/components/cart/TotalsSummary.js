@@ -8,7 +8,7 @@ import WeightStats from './WeightStats';
 /** The pieces, weights and estimated amount of a cart or an order. */
 const TotalsSummary = ({
   totals,
-  caption = 'Metal and making, before tax',
+  caption = 'Metal and making, before\u00a0tax',
 }) => {
   const formatAmount = useAmountFormatter(totals.currency);
   // Above a keyboard, a small phone has no room for both rows and the content.

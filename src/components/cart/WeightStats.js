@@ -1,4 +1,4 @@
-import { formatWeight } from '../../utils/format';
+import { formatInteger, formatWeight } from '../../utils/format';
 import { StatRow } from '../common';
 
 /** The pieces and weights of `totals`, a cart, an order or `calculateTotals`. */
@@ -7,7 +7,7 @@ const WeightStats = ({ totals }) => (
     stats={[
       {
         label: 'Pieces',
-        value: String(totals.totalPieces),
+        value: formatInteger(totals.totalPieces),
         testID: 'total-pieces',
       },
       {

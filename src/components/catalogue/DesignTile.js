@@ -39,7 +39,7 @@ const DesignTile = ({ design, tagLabel, onWishlistRemove, style }) => {
           <Text variant="overline" numberOfLines={1}>
             {design.designNo}
           </Text>
-          <Text variant="smallMedium" numberOfLines={2}>
+          <Text variant="smallMedium" numberOfLines={2} style={styles.fill}>
             {design.name}
           </Text>
           <Text variant="caption" color={!design.active && colors.danger}>
@@ -60,7 +60,12 @@ const styles = StyleSheet.create({
   image: { width: '100%', aspectRatio: 1 },
   inactiveImage: { opacity: 0.4 },
   tag: { position: 'absolute', top: spacing.md, left: spacing.sm },
-  text: { gap: 1, paddingVertical: 10, paddingHorizontal: spacing.md },
+  text: {
+    flexGrow: 1,
+    gap: 1,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.md,
+  },
   // Over the image but outside its button, so that each is a control of its own.
   actions: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Store from 'lucide-react-native/icons/store';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { formatPhone } from '../../utils/format';
 import { Button, Card, Divider, ListRow } from '../common';
 
 /** The contact details and rates that the order of `cart` will keep. */
@@ -12,7 +13,8 @@ const OrderTermsCard = ({ cart, onEditContact }) => {
     cart.lines.some(line => line.design.purity === rate.purity),
   );
   const contactLines = [
-    [contactName, phone.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · '),
+    contactName,
+    formatPhone(phone),
     deliveryAddress || 'No delivery address yet',
     taxId && `Tax ID ${taxId}`,
   ];

@@ -1,17 +1,11 @@
-import sumBy from 'lodash/sumBy';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
 import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
 import { sumAmounts } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
-import { formatCount } from '../../utils/format';
+import { formatSizeQuantities } from '../../utils/format';
 import LineRemarks, { describeRemarks } from '../cart/LineRemarks';
 import { CardRow, Text, Thumbnail } from '../common';
-
-const describeQuantities = lines =>
-  lines.some(line => line.size === null)
-    ? formatCount(sumBy(lines, 'qty'), 'piece')
-    : `Size ${lines.map(line => `${line.size}\u00a0(${line.qty})`).join(', ')}`;
 
 /** The `lines` of one design. Consecutive rows join into one card. */
 const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
@@ -30,7 +24,7 @@ const ReviewDesignRow = ({ lines, currency, isFirst, isLast }) => {
             <Text variant="bodyMedium">{design.designNo}</Text>
             <Text variant="smallStrong">{formatAmount(amount)}</Text>
           </View>
-          <Text variant="caption">{describeQuantities(lines)}</Text>
+          <Text variant="caption">{formatSizeQuantities(lines)}</Text>
           {errorCode && (
             <Text variant="captionMedium" color={colors.danger}>
               {LINE_ERROR_MESSAGES[errorCode]}

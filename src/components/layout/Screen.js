@@ -96,7 +96,11 @@ const Screen = ({
           {children}
         </View>
       )}
-      <ToastOutlet isActive={isFocused} routeName={route.name} bottomInset={contentInset} />
+      <ToastOutlet
+        isActive={isFocused}
+        routeName={route.name}
+        bottomInset={contentInset}
+      />
       {Boolean(footer) && (
         <View
           style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}

@@ -29,7 +29,7 @@ const ForgotPasswordScreen = ({ navigation, route }) => {
         <EmptyState
           icon={MailCheck}
           title="Check your e-mail"
-          message={`If ${request.originalArgs.body.email} has an account, a link is on its way. It works for 30 minutes.`}
+          message={`If ${request.originalArgs.body.email} has an account, a link is on its way. It works for 30\u00a0minutes.`}
           actionLabel="Back to sign in"
           onAction={() => navigation.goBack()}
         >

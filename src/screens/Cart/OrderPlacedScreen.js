@@ -13,18 +13,21 @@ import {
 import Screen from '../../components/layout/Screen';
 import StatusChip from '../../components/orders/StatusChip';
 import { colors, radii, spacing } from '../../constants';
-import { navigateToHome } from '../../navigation/navigateToTab';
+import { navigateToHome, navigateToTab } from '../../navigation/navigateToTab';
 
 const OrderPlacedScreen = ({ navigation, route }) => {
   const { order, isRecovered } = route.params;
   const insets = useSafeAreaInsets();
 
+  // Back from the order then leads to Orders instead of the emptied cart.
+  const openOrder = () => {
+    navigateToTab(navigation, 'Orders');
+    navigation.navigate('OrderDetail', { orderId: order.id });
+  };
+
   const actions = (
     <>
-      <Button
-        label="View order"
-        onPress={() => navigation.replace('OrderDetail', { orderId: order.id })}
-      />
+      <Button label="View order" onPress={openOrder} />
       <Button
         variant="outline"
         label="Continue browsing"

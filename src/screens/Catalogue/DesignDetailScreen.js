@@ -24,7 +24,7 @@ import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
 import { useDesignQuery } from '../../features/catalogue/useDesignQuery';
 
 // On a short phone the name and the weights still show below the image.
-const MAX_GALLERY_HEIGHT_RATIO = 0.48;
+const MAX_GALLERY_HEIGHT_RATIO = 0.44;
 
 const DesignSkeleton = ({ galleryHeight }) => (
   <>

@@ -13,7 +13,12 @@ const LaunchScreen = ({ hasFailed, onRetry }) => (
           Karatline could not open its saved data. Unlock your phone, check that
           the app is up to date, and try again.
         </Text>
-        <Button variant="outline" label="Retry" onPress={onRetry} />
+        <Button
+          variant="outline"
+          label="Retry"
+          onPress={onRetry}
+          style={styles.button}
+        />
       </>
     )}
   </View>
@@ -28,6 +33,7 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     backgroundColor: colors.bar,
   },
+  button: { paddingHorizontal: spacing.xxl },
 });
 
 export default LaunchScreen;

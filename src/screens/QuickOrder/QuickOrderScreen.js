@@ -90,6 +90,7 @@ const QuickOrderScreen = ({ navigation }) => {
       showToast({
         message: `Added ${formatCount(pieceCount, 'piece')}`,
         actionLabel: 'View cart',
+        targetRouteName: 'Cart',
         onAction: openCart,
       });
     } else {

@@ -57,12 +57,16 @@ describe('fields', () => {
   test('the only collection is preselected', async () => {
     await openNewDesign({ collections: [createCollection()] });
 
-    expect(screen.getByRole('checkbox', { name: 'Everyday Gold' })).toBeChecked();
+    expect(
+      screen.getByRole('checkbox', { name: 'Everyday Gold' }),
+    ).toBeChecked();
   });
 
   test('a new design is saved with every field and then listed', async () => {
     const collection = createCollection();
-    const { server } = await openNewDesign({ collections: [collection, createCollection({ name: 'Bridal' })] });
+    const { server } = await openNewDesign({
+      collections: [collection, createCollection({ name: 'Bridal' })],
+    });
     await fillRequiredFields();
     await fillFields({ Sizes: '12, 14,,12 ', 'Stone details': 'Ruby 1 pc' });
     await press('Per piece', 'radio');

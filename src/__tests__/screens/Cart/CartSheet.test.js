@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createDesign,
   createFakeServer,
+  openTab,
   press,
   renderApp,
   renderCart,
@@ -23,6 +24,34 @@ test('adds several sizes with one remark', async () => {
     { size: '12', qty: 1, remark: 'Matte finish' },
     { size: '16', qty: 3, remark: 'Matte finish' },
   ]);
+});
+
+describe('the toast that offers View cart', () => {
+  const TOAST_TEXT = 'R-101: 1 piece in your cart';
+
+  const addPiece = async () => {
+    await renderApp();
+    await press('Add R-101 to cart');
+    await press('Increase R-101 size 12');
+    await press('Add 1 piece');
+    expect(screen.getByText(TOAST_TEXT)).toBeOnTheScreen();
+  };
+
+  test('is dismissed when the Cart tab opens', async () => {
+    await addPiece();
+
+    await openTab('Cart');
+
+    expect(screen.queryByText(TOAST_TEXT)).toBeNull();
+  });
+
+  test('is dismissed when a sheet opens', async () => {
+    await addPiece();
+
+    await press(EDIT_BUTTON);
+
+    expect(screen.queryByText(TOAST_TEXT)).toBeNull();
+  });
 });
 
 test('a design with sizes needs one to be chosen', async () => {

@@ -74,7 +74,9 @@ test.describe('on an empty installation', () => {
     await getButton(adminPage, 'Add your first design').click();
     await choosePhotos(adminPage, [getSamplePhoto('R-101_1.jpg')]);
     await fillDesign(adminPage);
-    await expect(adminPage.getByRole('checkbox', { name: 'Everyday Gold' })).toBeChecked();
+    await expect(
+      adminPage.getByRole('checkbox', { name: 'Everyday Gold' }),
+    ).toBeChecked();
     await expect(getButton(adminPage, 'Photo 1')).toBeVisible();
     await saveDesign(adminPage, 'R-101');
     await expect(getDesign(adminPage, 'R-101')).toBeVisible();

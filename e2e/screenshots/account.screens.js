@@ -1,10 +1,9 @@
 import {
   BUYER,
   capture,
+  captureLoadStates,
   expect,
-  failRequests,
   goOffline,
-  holdRequests,
   setPermission,
   signIn,
   test,
@@ -13,22 +12,11 @@ import { fillFields, openProfile, pressButton } from '../support/profile';
 
 const RING = { designNo: 'R-101', qty: 2 };
 
-/** Captures the screen behind the Profile row `rowName` while `endpoint` loads, and fails. */
-const captureQueryStates = async (page, { name, rowName, endpoint }) => {
-  const stopFailing = await failRequests(page, endpoint);
-  const release = await holdRequests(page, endpoint);
-  await openProfile(page, rowName);
-  await capture(page, `${name}-loading`);
-  await release();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await capture(page, `${name}-error`);
-  stopFailing();
-  await pressButton(page, 'Retry');
-};
-
 test('profile and forms', async ({ buyerPage: page }) => {
   await openProfile(page);
   await capture(page, 'profile', { hasLargeText: true });
+  await page.getByRole('link', { name: 'Privacy' }).scrollIntoViewIfNeeded();
+  await capture(page, 'profile-end');
   await pressButton(page, 'Sign out');
   await capture(page, 'sign-out');
   await pressButton(page, 'Cancel');
@@ -88,11 +76,9 @@ test('devices', async ({ openPhone }) => {
   await openPhone(BUYER, { deviceName: 'Samsung SM-X216B' });
   await openPhone(BUYER, { deviceName: 'iPhone (iOS 18.4)' });
   const page = await openPhone(BUYER, { deviceName: 'Google Pixel 8' });
-  await captureQueryStates(page, {
-    name: 'devices',
-    rowName: 'Signed-in devices',
-    endpoint: 'GET /me/sessions',
-  });
+  await captureLoadStates(page, 'devices', 'GET /me/sessions', () =>
+    openProfile(page, 'Signed-in devices'),
+  );
   await expect(page.getByText('Other devices', { exact: true })).toBeVisible();
   await capture(page, 'devices', { hasLargeText: true });
   await pressButton(page, 'Sign out Samsung SM-X216B');
@@ -102,11 +88,9 @@ test('devices', async ({ openPhone }) => {
 test('your data and deletion', async ({ buyerApi, openPhone }) => {
   await buyerApi.addToWishlist(['R-101', 'R-102']);
   const page = await openPhone(BUYER);
-  await captureQueryStates(page, {
-    name: 'your-data',
-    rowName: 'Your data',
-    endpoint: 'GET /me/data-summary',
-  });
+  await captureLoadStates(page, 'your-data', 'GET /me/data-summary', () =>
+    openProfile(page, 'Your data'),
+  );
   await expect(page.getByText('Identifiers')).toBeVisible();
   await capture(page, 'your-data');
 

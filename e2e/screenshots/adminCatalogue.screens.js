@@ -119,6 +119,9 @@ test('Collections', async ({ adminApi, adminPage: page }) => {
   await getButton(page, /^Temple Gold/).click();
   await fillFields(page, { Name: 'Bridal Heritage' });
   await capture(page, 'collection-form', LARGE_TEXT);
+  await getButton(page, 'Cover').click();
+  await capture(page, 'collection-form-cover-options');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Save collection').click();
   await waitForText(page, 'Another collection has this name');
   await capture(page, 'collection-form-name-used');

@@ -139,6 +139,24 @@ test('Design detail', async ({ buyerPage: page }) => {
   await capture(page, 'design-offline');
 });
 
+// Design detail opens with the list's copy of the design, so it has no skeleton to capture.
+test('Design detail without a server', async ({ buyerPage: page }) => {
+  await failRequests(page, 'GET /designs/*');
+  await getDesign(page, 'R-101').click();
+  await waitForText(page, 'Retry');
+  await capture(page, 'design-error');
+});
+
+test('Design detail without a rate', async ({ server, openPhone }) => {
+  await server.runSql("DELETE FROM metal_rates WHERE purity = '22K'");
+  const page = await openPhone(BUYER);
+  await getDesign(page, 'R-101').click();
+  await waitForText(page, 'Price on request');
+  await capture(page, 'design-no-rate');
+  await getButton(page, 'Add to cart').click();
+  await capture(page, 'design-no-rate-sheet');
+});
+
 test('Design detail at its limits', async ({
   adminApi,
   buyerApi,

@@ -48,7 +48,7 @@ test('acceptance check 8: Share opens a PDF with the line and the totals', async
   const pdf = await openDocument(browser, file.text);
   await expect(pdf.getByRole('heading').first()).toHaveText('Mehta Jewellers');
   await expect(pdf.locator('tbody tr')).toHaveText(
-    /Classic Court Band\s+R-101 · 22K · Size 14\s+2\s+8.000 g\s+8.000 g\s+₹52,000.00/,
+    /Classic Court Band\s+R-101 · 22K · Size 14\s+2\s+8.000\sg\s+8.000\sg\s+₹52,000.00/,
   );
   await expect(pdf.locator('tbody img')).toHaveAttribute('src', /^data:image/);
   await expect(pdf.locator('.total-amount')).toContainText('₹52,000.00');

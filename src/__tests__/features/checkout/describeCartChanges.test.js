@@ -17,7 +17,7 @@ test.each([
   ],
   [
     changeDesign({ netWeight: 3.9 }),
-    'The net weight of R-101 changed from 4.000 g to 3.900 g.',
+    'The net weight of R-101 changed from 4.000\u00a0g to 3.900\u00a0g.',
   ],
   [
     changeDesign({ makingType: 'perPiece' }),

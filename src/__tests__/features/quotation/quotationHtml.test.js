@@ -24,7 +24,7 @@ test.each([
   'nirav@example.com',
   'Mrs Rao',
   'R-101 · 22K · Size 14',
-  '8.000 g',
+  '8.000\u00a0g',
   '₹52,000.00',
   '22K at ₹6,000.00 per g',
   'All amounts are estimates',

@@ -107,7 +107,7 @@ class Database:
         """Give `session` its connection, in the order of the calls.
 
         The pool lets a new caller overtake those that wait, so under load some wait until they
-        time out. A session that skips this queue, such as a woken poll's, is served first.
+        time out. A session that skips this queue, such as a poll's, is served first.
         """
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SECONDS):

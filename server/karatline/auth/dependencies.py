@@ -8,6 +8,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from karatline.accounts.models import Role, User
 from karatline.auth.errors import AccountDisabledError, InvalidTokenError
@@ -54,11 +55,8 @@ def get_access_claims(request: Request, credentials: BearerCredentials) -> Acces
     return decode_access_token(request.app.state.settings, credentials.credentials)
 
 
-async def get_current_user(
-    request: Request, credentials: BearerCredentials, session: SessionDep
-) -> AuthenticatedUser:
-    parameters = {"session_id": get_access_claims(request, credentials).session_id}
-    await request.app.state.database.acquire_connection(session)
+async def load_user(session: AsyncSession, claims: AccessClaims) -> AuthenticatedUser:
+    parameters = {"session_id": claims.session_id}
     row = (await execute_statement(session, SELECT_SESSION_USER, parameters)).first()
     if row is None:
         raise InvalidTokenError
@@ -68,7 +66,23 @@ async def get_current_user(
     return user
 
 
+async def get_current_user(
+    request: Request, credentials: BearerCredentials, session: SessionDep
+) -> AuthenticatedUser:
+    claims = get_access_claims(request, credentials)
+    await request.app.state.database.acquire_connection(session)
+    return await load_user(session, claims)
+
+
+async def get_polling_user(
+    request: Request, credentials: BearerCredentials, session: SessionDep
+) -> AuthenticatedUser:
+    """Skip the queue for connections: a phone gets no notification while its poll waits there."""
+    return await load_user(session, get_access_claims(request, credentials))
+
+
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+PollingUser = Annotated[AuthenticatedUser, Depends(get_polling_user)]
 
 
 async def require_buyer(user: CurrentUser) -> AuthenticatedUser:

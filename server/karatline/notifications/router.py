@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Query, Request
 
-from karatline.auth.dependencies import CurrentUser
+from karatline.auth.dependencies import CurrentUser, PollingUser
 from karatline.database import DatabaseDep, SessionDep
 from karatline.notifications import feed
 from karatline.notifications.listener import NotificationListener
@@ -28,7 +28,7 @@ async def list_notifications(
     request: Request,
     database: DatabaseDep,
     session: SessionDep,
-    user: CurrentUser,
+    user: PollingUser,
     since: Cursor | None = None,
     timeout_seconds: Annotated[
         float, Query(alias="timeoutSeconds", ge=0, le=MAX_TIMEOUT_SECONDS)

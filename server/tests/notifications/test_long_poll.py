@@ -117,3 +117,12 @@ async def test_poll_with_a_cursor_from_before_a_restore_gets_the_next_notificati
 
     [result] = await waiting_polls
     assert [item["status"] for item in result["items"]] == ["Confirmed"]
+
+
+async def test_poll_does_not_wait_in_the_queue_for_connections(
+    database: Database, admin: SignedInUser, order: Json
+) -> None:
+    async with database._checkout_lock:
+        result = await poll_notifications(admin)
+
+    assert [item["status"] for item in result["items"]] == ["Placed"]

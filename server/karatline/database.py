@@ -53,7 +53,8 @@ def build_engine_url(database_url: str) -> URL:
 def prepare_statement(statement: StatementT) -> StatementT:
     """Let each connection parse `statement` once, and keep one plan for all parameter values.
 
-    This suits a lookup by key. It does not suit a search, whose best plan depends on the text.
+    This suits a lookup by key. It does not suit a search, whose best plan depends on the text,
+    or an array of keys, for which a plan made while the table was small is quadratic.
     """
     return statement.execution_options(is_prepared=True)
 

@@ -18,8 +18,7 @@ from karatline.edits.service import process_batch
 from karatline.edits.versions import Version, resolve_version
 
 # One row per stored line of the edited designs, or one with a null size for a design without any.
-SELECT_EDITED_DESIGNS = prepare_statement(
-    text("""
+SELECT_EDITED_DESIGNS = text("""
     SELECT designs.id AS design_id, designs.active, designs.sizes,
         line.size, line.qty, line.remark, line.edited_at, line.edit_id,
         (SELECT count(*) FROM cart_lines WHERE user_id = :user_id AND qty IS NOT NULL) AS line_count
@@ -27,7 +26,6 @@ SELECT_EDITED_DESIGNS = prepare_statement(
     LEFT JOIN cart_lines AS line ON line.user_id = :user_id AND line.design_id = designs.id
     WHERE designs.id = ANY(:design_ids)
 """)
-)
 # A line keeps its position until it is removed; adding it again puts it last.
 UPSERT_LINES = prepare_statement(
     text("""

@@ -8,14 +8,13 @@ from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from karatline.database import execute_statement, prepare_statement
+from karatline.database import execute_statement
 from karatline.edits.schemas import EditBatch, EditT, RejectedEdit, RejectionCode
 from karatline.edits.versions import convert_to_server_time
 
 # Records the new edits as accepted. Its snapshot predates them, so it selects only repeated edits.
 # A phone cannot repeat an edit after its 60-day session has expired, so older rows are deleted.
-RECORD_EDITS = prepare_statement(
-    text("""
+RECORD_EDITS = text("""
     WITH expired AS (
         DELETE FROM processed_edits
         WHERE user_id = :user_id AND processed_at < now() - interval '90 days'
@@ -27,7 +26,6 @@ RECORD_EDITS = prepare_statement(
     SELECT edit_id, rejection_code FROM processed_edits
     WHERE user_id = :user_id AND edit_id = ANY(:edit_ids)
 """)
-)
 RECORD_REJECTIONS = text("""
     UPDATE processed_edits SET rejection_code = value FROM json_each_text(:rejections)
     WHERE user_id = :user_id AND edit_id = CAST(key AS uuid)

@@ -1,29 +1,28 @@
 import {
+  confirmDialog,
+  expectSignInScreen,
+  fillNewPassword,
+  openProfile,
+  signOut,
+} from './pages/account';
+import {
   BUYER,
+  OTHER_BUYER,
   expect,
+  fillFields,
+  getButton,
   getDeviceEvents,
   goOffline,
   goOnline,
-  OTHER_BUYER,
+  openTab,
   readShareSheet,
+  readStorage,
   signIn,
   submitSignIn,
   test,
 } from './support';
-import {
-  confirmDialog,
-  expectSignInScreen,
-  fillFields,
-  fillNewPassword,
-  openProfile,
-  pressButton,
-  signOut,
-} from './support/profile';
 
 const RING = { designNo: 'R-101', qty: 2 };
-
-const readPhoneStorage = async page =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test('contact details are saved as typed, and placed orders keep theirs', async ({
   buyerApi,
@@ -34,10 +33,10 @@ test('contact details are saved as typed, and placed orders keep theirs', async 
   await openProfile(page, 'Contact details');
 
   await fillFields(page, { 'Contact person': 'आशा मेहता', Phone: '12345' });
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText(/Enter a valid phone number/)).toBeVisible();
   await fillFields(page, { Phone: '098111 22333' });
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('आशा मेहता · +91 98111 22333')).toBeVisible();
   const { buyer } = await buyerApi.get(`/orders/${order.id}`);
@@ -56,7 +55,7 @@ test('changing the password signs out the other phone only', async ({
 
   await fillFields(page, { 'Current password': BUYER.password });
   await fillNewPassword(page, 'a password of my own');
-  await pressButton(page, 'Change password');
+  await getButton(page, 'Change password').click();
   await expect(page.getByText('Password changed')).toBeVisible();
   await otherPhone.reload();
 
@@ -71,7 +70,7 @@ test('a device that is signed out remotely is wiped on its next call', async ({
   const page = await openPhone(BUYER);
   await openProfile(page, 'Signed-in devices');
 
-  await pressButton(page, 'Sign out Counter tablet');
+  await getButton(page, 'Sign out Counter tablet').click();
   await confirmDialog(page, 'Sign out device');
   await expect(
     page.getByText('You are not signed in anywhere else.'),
@@ -79,7 +78,7 @@ test('a device that is signed out remotely is wiped on its next call', async ({
   await tablet.reload();
 
   await expect(tablet.getByText('You were signed out.')).toBeVisible();
-  await expect.poll(() => readPhoneStorage(tablet)).not.toContain(BUYER.email);
+  await expect.poll(() => readStorage(tablet)).not.toContain(BUYER.email);
 });
 
 test('the notification switch follows the account, and sign-out clears the push token', async ({
@@ -108,25 +107,25 @@ test.describe('two accounts on one phone', () => {
   }) => {
     await buyerApi.addToCart([RING]);
     const page = await openPhone(BUYER);
-    await page.getByRole('tab', { name: 'Cart' }).click();
-    const increase = page.getByRole('button', { name: /^Increase/ });
+    await openTab(page, 'Cart');
+    const increase = getButton(page, /^Increase/);
     await expect(increase).toBeVisible();
     await goOffline(page);
     await increase.click();
 
     await openProfile(page, 'Sign out');
     await expect(page.getByText('1 change not synced')).toBeVisible();
-    expect(await readPhoneStorage(page)).toContain(BUYER.email);
+    expect(await readStorage(page)).toContain(BUYER.email);
     await confirmDialog(page, 'Sign out anyway');
     await expectSignInScreen(page);
     await goOnline(page);
     await signIn(page, OTHER_BUYER);
-    await page.getByRole('tab', { name: 'Cart' }).click();
+    await openTab(page, 'Cart');
 
     await expect(
       page.getByRole('button', { name: 'Place order' }),
     ).toBeDisabled();
-    expect(await readPhoneStorage(page)).not.toContain(BUYER.email);
+    expect(await readStorage(page)).not.toContain(BUYER.email);
     expect(await getDeviceEvents(page, 'deleteGeneratedFiles')).not.toEqual([]);
     expect((await (await openApi(OTHER_BUYER)).get('/cart')).lines).toEqual([]);
     expect((await buyerApi.get('/cart')).totalPieces).toBe(2);
@@ -149,12 +148,12 @@ test.describe('two accounts on one phone', () => {
     await signOut(page);
     await signIn(page, OTHER_BUYER);
     await heldRoutes[0].fulfill({ json: firstCart });
-    await page.getByRole('tab', { name: 'Cart' }).click();
+    await openTab(page, 'Cart');
 
     await expect(
       page.getByRole('button', { name: 'Place order' }),
     ).toBeDisabled();
-    expect(await readPhoneStorage(page)).not.toContain(BUYER.email);
+    expect(await readStorage(page)).not.toContain(BUYER.email);
   });
 });
 
@@ -169,7 +168,7 @@ test('Your data shows what is held and shares it as one file', async ({
 
   await expect(page.getByText(BUYER.deliveryAddress)).toBeVisible();
   await expect(page.getByText('2 designs', { exact: true })).toBeVisible();
-  await pressButton(page, 'Download my data');
+  await getButton(page, 'Download my data').click();
 
   const data = JSON.parse((await readShareSheet(page)).text);
   expect(data.profile.email).toBe(BUYER.email);
@@ -187,15 +186,15 @@ test('an account is deleted only once its orders are closed', async ({
   const order = await buyerApi.placeOrder([RING]);
   const page = await openPhone(BUYER);
   await openProfile(page, 'Your data');
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Delete my account').click();
   await expect(page.getByText(/You have 1 open order/)).toBeVisible();
 
   await buyerApi.patch(`/orders/${order.id}/status`, { status: 'Cancelled' });
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await expect(page.getByText('What happens')).toHaveCount(0);
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Delete my account').click();
   await fillFields(page, { 'Your password': BUYER.password });
-  await pressButton(page, 'Delete account');
+  await getButton(page, 'Delete account').click();
   await confirmDialog(page, 'Delete for good');
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();

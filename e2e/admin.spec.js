@@ -1,16 +1,16 @@
 import {
-  fillBuyerForm,
-  generatePassword,
-  getButton,
   IMPORT_HEADER,
   NEW_BUYER,
+  fillBuyerForm,
+  generatePassword,
   openBuyer,
-  openBuyers,
   pickCsvFile,
-} from './adminPages';
+} from './pages/admin';
 import {
   BUYER,
   expect,
+  getButton,
+  openTab,
   readShareSheet,
   signIn,
   submitSignIn,
@@ -26,7 +26,7 @@ test.describe('on an empty installation', () => {
   }) => {
     const validRow = '00123,"Ring, plain",Bridal,Ring,22k,4.000,4.000,500';
     await expect(page.getByText('0 of 4 steps done')).toBeVisible();
-    await getButton(page, 'Import designs').click();
+    await getButton(page, /Import designs/).click();
 
     await pickCsvFile(page, [
       IMPORT_HEADER,
@@ -41,7 +41,7 @@ test.describe('on an empty installation', () => {
     await getButton(page, 'See designs').click();
 
     await expect(getButton(page, /00123.*Ring, plain/)).toBeVisible();
-    await page.getByRole('tab', { name: 'Hub' }).click();
+    await openTab(page, 'Hub');
     await expect(page.getByText('2 of 4 steps done')).toBeVisible();
     await expect(page.getByText('No rate is set for 22K')).toBeVisible();
   });
@@ -50,7 +50,7 @@ test.describe('on an empty installation', () => {
     adminPage,
     page: buyerPage,
   }) => {
-    await getButton(adminPage, 'Add a buyer').click();
+    await getButton(adminPage, /Add a buyer/).click();
     await fillBuyerForm(adminPage, NEW_BUYER);
     await generatePassword(adminPage);
     await getButton(adminPage, 'Add buyer').click();
@@ -69,7 +69,7 @@ test.describe('on an empty installation', () => {
 test('the shared template passes its own check', async ({
   adminPage: page,
 }) => {
-  await getButton(page, 'Import designs').click();
+  await getButton(page, /Import designs/).click();
   await getButton(page, 'Share the template').click();
   const { text } = await readShareSheet(page);
 
@@ -96,7 +96,7 @@ test('a new order reaches the open Hub and is confirmed there', async ({
 test('an e-mail address that is in use is refused beside its field', async ({
   adminPage: page,
 }) => {
-  await openBuyers(page);
+  await openTab(page, 'Buyers');
   await getButton(page, 'Add a buyer').click();
   await fillBuyerForm(page, { ...NEW_BUYER, email: BUYER.email.toUpperCase() });
   await generatePassword(page);
@@ -116,8 +116,8 @@ test('an edited buyer is found by their new name', async ({
 
   await page.getByRole('searchbox', { name: 'Search buyers' }).fill('herit');
 
-  await expect(getButton(page, 'Kaveri Gold House')).toBeHidden();
-  await expect(getButton(page, 'Mehta Heritage')).toBeVisible();
+  await expect(getButton(page, /Kaveri Gold House/)).toBeHidden();
+  await expect(getButton(page, /Mehta Heritage/)).toBeVisible();
 });
 
 test('a disabled buyer cannot sign in until they are enabled', async ({
@@ -126,7 +126,7 @@ test('a disabled buyer cannot sign in until they are enabled', async ({
 }) => {
   await openBuyer(adminPage, BUYER.businessName);
   await getButton(adminPage, 'Disable buyer').click();
-  await getButton(adminPage, /^Disable$/).click();
+  await getButton(adminPage, 'Disable').click();
   await expect(getButton(adminPage, 'Enable buyer')).toBeVisible();
 
   await submitSignIn(buyerPage, BUYER);

@@ -1,20 +1,22 @@
 import {
   choosePhotos,
   fillDesign,
-  fillFields,
   followHubLink,
-  getField,
-  getSamplePhoto,
   submitRate,
-} from './adminCataloguePages';
+} from './pages/adminCatalogue';
+import { getDesign, openCollection, typeSearch } from './pages/catalogue';
 import {
+  BUYER,
+  createBuyer,
+  expect,
+  failRequests,
+  fillFields,
   getButton,
-  getDesign,
-  openCollection,
+  getField,
+  getSampleImagePath,
   openTab,
-  typeSearch,
-} from './cataloguePages';
-import { BUYER, expect, failRequests, test } from './support';
+  test,
+} from './support';
 
 const openDesignForm = async (page, designNo) => {
   await openTab(page, 'Designs');
@@ -30,21 +32,6 @@ const saveDesign = async (page, designNo) => {
 
 test.describe('on an empty installation', () => {
   test.use({ dataset: 'empty' });
-
-  const createBuyer = async (adminApi, openApi) => {
-    const temporaryPassword = 'a temporary password';
-    await adminApi.post('/buyers', {
-      businessName: 'Mehta Jewellers',
-      contactName: 'Asha Mehta',
-      email: BUYER.email,
-      temporaryPassword,
-    });
-    const buyerApi = await openApi({ ...BUYER, password: temporaryPassword });
-    await buyerApi.post('/me/password', {
-      currentPassword: temporaryPassword,
-      newPassword: BUYER.password,
-    });
-  };
 
   test('acceptance check 2: the first design appears under its collection and in New arrivals', async ({
     adminPage,
@@ -72,7 +59,7 @@ test.describe('on an empty installation', () => {
 
     await openTab(adminPage, 'Designs');
     await getButton(adminPage, 'Add your first design').click();
-    await choosePhotos(adminPage, [getSamplePhoto('R-101_1.jpg')]);
+    await choosePhotos(adminPage, [getSampleImagePath('R-101_1.jpg')]);
     await fillDesign(adminPage);
     await expect(
       adminPage.getByRole('checkbox', { name: 'Everyday Gold' }),
@@ -114,7 +101,7 @@ test('a retried photo becomes the main photo', async ({
   const { imageUrls } = await adminApi.getDesign('R-101');
   await openDesignForm(adminPage, 'R-101');
   const restoreUploads = await failRequests(adminPage, 'POST /media');
-  await choosePhotos(adminPage, [getSamplePhoto('B-201_1.jpg')]);
+  await choosePhotos(adminPage, [getSampleImagePath('B-201_1.jpg')]);
   await expect(adminPage.getByText(/^1 photo not uploaded/)).toBeVisible();
   restoreUploads();
 

@@ -1,21 +1,21 @@
 import {
   chooseOption,
-  getButton,
   getDesign,
   getDesigns,
   openCollection,
   openSearch,
-  openTab,
-  restartApp,
   scrollIntoView,
   typeSearch,
-} from './cataloguePages';
+} from './pages/catalogue';
 import {
   BUYER,
   expect,
+  getButton,
   goOffline,
   goOnline,
   holdRequests,
+  openTab,
+  restartApp,
   test,
 } from './support';
 
@@ -168,8 +168,7 @@ test('"Move all to cart" asks for sizes and leaves an inactive design behind', a
   openPhone,
 }) => {
   await buyerApi.addToWishlist(['R-101', 'E-301', 'N-501']);
-  const { id } = await adminApi.getDesign('N-501');
-  await adminApi.patch(`/designs/${id}`, { active: false });
+  await adminApi.updateDesign('N-501', { active: false });
   const page = await openPhone(BUYER);
 
   await openTab(page, 'Wishlist');

@@ -1,15 +1,16 @@
-import { getButton, getTotal, openCart, openReview } from './cartPages';
+import { getTotal, openCart, openReview } from './pages/cart';
 import {
   BUYER,
+  TWO_RINGS,
   dropResponses,
   expect,
   failRequests,
+  getButton,
   goOffline,
   goOnline,
+  openTab,
   test as base,
 } from './support';
-
-const TWO_RINGS = [{ designNo: 'R-101', size: '14', qty: 2 }];
 
 const test = base.extend({
   /** The Cart screen with 2 × R-101. */
@@ -27,7 +28,7 @@ const listOrders = async api => (await api.get('/orders')).items;
 const getOrderPlacedHeading = page =>
   page.getByRole('heading', { name: 'Order placed' });
 
-const tapInTurn = async (page, buttonNames) => {
+const pressButtons = async (page, buttonNames) => {
   for (const name of buttonNames) {
     await page.getByRole('button', { name }).click();
   }
@@ -36,10 +37,10 @@ const tapInTurn = async (page, buttonNames) => {
 test('acceptance check 5: cart totals follow the quantity at once', async ({
   buyerPage: page,
 }) => {
-  await page.getByRole('button', { name: /Everyday Gold/ }).click();
+  await getButton(page, /Everyday Gold/).click();
   await getButton(page, 'Add R-101 to cart').last().click();
   await page.getByLabel('Quantity of R-101 size 14').fill('2');
-  await tapInTurn(page, [/^Add 2 pieces/, 'View cart']);
+  await pressButtons(page, [/^Add 2 pieces/, 'View cart']);
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getTotal(page, 'net')).toHaveText('8.000 g');
   await expect(getTotal(page, 'amount')).toHaveText('₹52,000.00');
@@ -65,8 +66,8 @@ test('acceptance check 9: a placed order keeps its amounts after a rate change',
 
   await openCart(page);
   await expect(page.getByText('Your cart is empty')).toBeVisible();
-  await page.getByRole('tab', { name: 'Orders' }).click();
-  await page.getByRole('button', { name: /KL-00001.*Placed/ }).click();
+  await openTab(page, 'Orders');
+  await getButton(page, /KL-00001.*Placed/).click();
   await expect(getTotal(page, 'amount')).toHaveText('₹78,000.00');
 });
 
@@ -101,7 +102,7 @@ test('one design in three sizes takes 8 taps from Home', async ({
     'Confirm order',
   ];
 
-  await tapInTurn(page, taps);
+  await pressButtons(page, taps);
 
   await expect(getOrderPlacedHeading(page)).toBeVisible();
   expect(await listOrders(buyerApi)).toMatchObject([{ totalPieces: 3 }]);
@@ -111,7 +112,11 @@ test('a reorder takes 3 taps from Home', async ({ buyerApi, openPhone }) => {
   await buyerApi.placeOrder(TWO_RINGS);
   const page = await openPhone(BUYER);
 
-  await tapInTurn(page, ['Reorder KL-00001', 'Place order', 'Confirm order']);
+  await pressButtons(page, [
+    'Reorder KL-00001',
+    'Place order',
+    'Confirm order',
+  ]);
 
   await expect(getOrderPlacedHeading(page)).toBeVisible();
   expect(await listOrders(buyerApi)).toMatchObject([
@@ -224,12 +229,12 @@ test('the remark, the note and edited contact details reach the supplier', async
   await page
     .getByRole('textbox', { name: 'Remark' })
     .fill('Matte <b>finish</b>');
-  await page.getByRole('button', { name: /^Update to 2 pieces/ }).click();
+  await getButton(page, /^Update to 2 pieces/).click();
   await openReview(page);
   await page.getByLabel(/Note for the supplier/).fill('Before Diwali');
   await getButton(page, 'Edit contact details').click();
   await page.getByLabel(/Delivery address/).fill('9 Ring Road, Surat');
-  await page.getByRole('button', { name: /^Save/ }).click();
+  await getButton(page, /^Save/).click();
 
   await getButton(page, 'Confirm order').click();
 

@@ -1,22 +1,23 @@
-import { getButton } from './cataloguePages';
 import {
   getOrderCard,
   openNotifications,
   openOrder,
-  openOrdersTab,
   setStatus,
   submitStatusSheet,
-} from './orderPages';
+} from './pages/orders';
 import {
   ADMIN,
   BUYER,
+  OTHER_BUYER,
+  createBuyer,
   dropResponses,
   expect,
+  getButton,
   getDeviceEvents,
   goOffline,
   goOnline,
   holdRequests,
-  OTHER_BUYER,
+  openTab,
   pressNotification,
   readShareSheet,
   setPermission,
@@ -49,7 +50,6 @@ test.describe('from an empty database', () => {
   test.use({ dataset: 'empty' });
 
   const createBuyerAndDesign = async (adminApi, openApi) => {
-    const temporaryPassword = 'a temporary password';
     await adminApi.put('/rates/22K', { ratePerGram: 6000 });
     await adminApi.post('/designs', {
       designNo: 'R-101',
@@ -61,18 +61,7 @@ test.describe('from an empty database', () => {
       makingCharge: 500,
       makingType: 'perGram',
     });
-    await adminApi.post('/buyers', {
-      businessName: 'Mehta Jewellers',
-      contactName: 'Asha Mehta',
-      email: BUYER.email,
-      temporaryPassword,
-    });
-    const buyerApi = await openApi({ ...BUYER, password: temporaryPassword });
-    await buyerApi.post('/me/password', {
-      currentPassword: temporaryPassword,
-      newPassword: BUYER.password,
-    });
-    return buyerApi;
+    return createBuyer(adminApi, openApi);
   };
 
   test('acceptance check 10: confirming an order notifies the buyer and hides Cancel', async ({
@@ -110,7 +99,7 @@ test("a new order reaches the admin's list, and its notification opens it", asyn
   openPhone,
 }) => {
   const page = await openPollingPhone(openPhone, ADMIN);
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
 
   const { orderNo } = await buyerApi.placeOrder(R_101_LINES, {
     note: 'Needed before Diwali',
@@ -156,7 +145,7 @@ test('with permission denied, the status still shows in the app', async ({
   const order = await buyerApi.placeOrder(R_101_LINES);
   const page = await openPollingPhone(openPhone, BUYER);
   await setPermission(page, 'notifications', 'denied');
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
 
   await setStatus(adminApi, order, 'Confirmed');
 
@@ -214,7 +203,7 @@ test('an admin finds an order by buyer and shares it with the workshop', async (
     await openApi(OTHER_BUYER)
   ).placeOrder([{ designNo: 'R-101', qty: 2, remark: '=1+1' }]);
   const page = await openPhone(ADMIN);
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await expect(getOrderCard(page, otherOrder.orderNo)).toBeVisible();
 
   await page.getByRole('searchbox').fill('kaveri');

@@ -1,12 +1,12 @@
-import { getButton, getDesigns } from './cataloguePages';
+import { getDesigns } from './pages/catalogue';
 import {
   choosePhoto,
   createPhotoOfPrint,
   createUnrelatedPhoto,
   indexDesigns,
   openPhotoSearch,
-} from './photoSearchPages';
-import { expect, test } from './support';
+} from './pages/photoSearch';
+import { expect, getButton, test } from './support';
 
 const RING_NUMBERS = ['R-101', 'R-102', 'R-103', 'R-104', 'R-105', 'R-107'];
 

@@ -1,10 +1,12 @@
-import { getButton } from './cataloguePages';
+import { getAddButton, getListField } from './pages/quickOrder';
 import {
-  getAddButton,
-  getListField,
+  expect,
+  getButton,
+  getDeviceEvents,
   listCatalogueLines,
-} from './quickOrderPages';
-import { expect, getDeviceEvents, scanCode, test } from './support';
+  scanCode,
+  test,
+} from './support';
 
 const countTaps = async page => {
   await page.evaluate(() => {

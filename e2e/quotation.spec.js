@@ -1,20 +1,17 @@
-import { getButton } from './cataloguePages';
+import { openPhoneWithCart } from './pages/cart';
+import { editQuotation } from './pages/quotation';
 import {
-  editQuotation,
-  listCatalogueLines,
-  openPhoneWithCart,
-} from './quickOrderPages';
-import {
+  TWO_RINGS,
   expect,
+  getButton,
   getDeviceEvents,
   goOffline,
+  listCatalogueLines,
   printPdf,
   readShareSheet,
   test,
   waitForDeviceEvent,
 } from './support';
-
-const TWO_RINGS = [{ designNo: 'R-101', size: '14', qty: 2 }];
 
 // The width at which iOS lays out an A4 page; Android's is 794.
 const NARROWEST_PAGE = { width: 744, height: 1052 };
@@ -81,9 +78,9 @@ test('60 lines with long names print with nothing split or clipped', async ({
   openPhone,
 }, testInfo) => {
   const lines = await listCatalogueLines(buyerApi, 60);
-  const design = await adminApi.getDesign(lines[0].designNo);
+
   const name = 'Ring <5g> "A" with Hand Set Uncut Polki '.repeat(3).trim();
-  await adminApi.patch(`/designs/${design.id}`, { name });
+  await adminApi.updateDesign(lines[0].designNo, { name });
   const businessName = 'Shah & Sons Gold and Diamond Jewellers '
     .repeat(3)
     .trim();

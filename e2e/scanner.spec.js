@@ -1,7 +1,7 @@
-import { getButton } from './cataloguePages';
-import { openScanner } from './quickOrderPages';
+import { openScanner } from './pages/quickOrder';
 import {
   expect,
+  getButton,
   scanCode,
   setPermission,
   test,

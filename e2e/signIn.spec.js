@@ -1,20 +1,20 @@
 import {
+  expectSignInScreen,
+  fillNewPassword,
+  openProfile,
+} from './pages/account';
+import {
   BUYER,
   dropResponses,
   expect,
+  fillFields,
+  getButton,
   goOffline,
   signIn,
   stubRequests,
   submitSignIn,
   test,
 } from './support';
-import {
-  expectSignInScreen,
-  fillFields,
-  fillNewPassword,
-  openProfile,
-  pressButton,
-} from './support/profile';
 
 const NEW_PASSWORD = 'a password of my own';
 
@@ -94,10 +94,10 @@ test('a temporary password is replaced before Home, also after a restart', async
   await page.reload();
 
   await fillNewPassword(page, 'x'.repeat(80));
-  await pressButton(page, 'Save and continue');
+  await getButton(page, 'Save and continue').click();
   await expect(page.getByText(/Too long/)).toBeVisible();
   await fillNewPassword(page, NEW_PASSWORD);
-  await pressButton(page, 'Save and continue');
+  await getButton(page, 'Save and continue').click();
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   const { user } = await openApi({ email, password: NEW_PASSWORD });
@@ -109,27 +109,27 @@ test('a mailed link sets a new password once, however often it is opened', async
   server,
 }) => {
   await fillFields(page, { 'Account ID (e-mail)': BUYER.email });
-  await pressButton(page, 'Forgot password');
-  await pressButton(page, 'Send reset link');
-  await pressButton(page, 'Back to sign in');
+  await getButton(page, 'Forgot password').click();
+  await getButton(page, 'Send reset link').click();
+  await getButton(page, 'Back to sign in').click();
   const { link } = await server.waitForMail(BUYER.email);
 
   const browserTab = await page.context().newPage();
   await browserTab.goto(link);
   await browserTab.reload();
   await fillFields(browserTab, { 'New password': NEW_PASSWORD });
-  await pressButton(browserTab, 'Save password');
+  await getButton(browserTab, 'Save password').click();
   await expect(browserTab.getByRole('alert')).toHaveText(/not the same/);
   await fillNewPassword(browserTab, 'short');
-  await pressButton(browserTab, 'Save password');
+  await getButton(browserTab, 'Save password').click();
   await expect(browserTab.getByRole('alert')).toHaveText(/at least 8/);
   await fillNewPassword(browserTab, NEW_PASSWORD);
-  await pressButton(browserTab, 'Save password');
+  await getButton(browserTab, 'Save password').click();
   await expect(browserTab.getByText('Password saved')).toBeVisible();
 
   await browserTab.reload();
   await fillNewPassword(browserTab, 'another password');
-  await pressButton(browserTab, 'Save password');
+  await getButton(browserTab, 'Save password').click();
   await expect(browserTab.getByText('This link no longer works')).toBeVisible();
 
   await page.bringToFront();

@@ -55,6 +55,11 @@ export class ApiClient {
     return design;
   }
 
+  async updateDesign(designNo, changes) {
+    const { id } = await this.getDesign(designNo);
+    return this.patch(`/designs/${id}`, changes);
+  }
+
   /** Each line is {designNo, qty, size?, remark?}; size defaults to the design's first. */
   addToCart(lines) {
     return this.#sendEdits('/cart', lines, (design, line) => ({

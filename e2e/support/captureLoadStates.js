@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { capture } from './capture';
+import { getButton } from './controls';
 import { failRequests, holdRequests } from './network';
 
 /** Captures the loading and error states that `openScreen` leads to, then loads it. */
 export const captureLoadStates = async (page, name, endpoint, openScreen) => {
-  const retryButton = page.getByRole('button', { name: 'Retry', exact: true });
+  const retryButton = getButton(page, 'Retry');
   const restoreRequests = await failRequests(page, endpoint);
   const releaseRequests = await holdRequests(page, endpoint);
   await openScreen();

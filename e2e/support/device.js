@@ -110,3 +110,15 @@ export const printPdf = async (browser, html, outputPath) => {
   await page.close();
   return pdf;
 };
+
+export const readStorage = async page =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+/** Reloads once the app's queued writes have reached storage. */
+export const restartApp = async page => {
+  await expect(async () => {
+    const storageBefore = await readStorage(page);
+    expect(await readStorage(page)).toBe(storageBefore);
+  }).toPass();
+  await page.reload();
+};

@@ -5,6 +5,7 @@ import {
 } from '../../dev/preview/viteOptions';
 import testLogins from '../../dev/test-logins.json';
 import { ApiClient } from './ApiClient';
+import { getButton } from './controls';
 import { TestServer } from './TestServer';
 
 export const ADMIN = testLogins.admin;
@@ -13,7 +14,7 @@ export const [BUYER, OTHER_BUYER] = testLogins.buyers;
 export const submitSignIn = async (page, { email, password }) => {
   await page.getByRole('textbox', { name: 'Account ID' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 };
 
 export const signIn = async (page, login) => {

@@ -1,6 +1,8 @@
 export { expect } from '@playwright/test';
 export { capture } from './capture';
 export { captureLoadStates } from './captureLoadStates';
+export * from './controls';
 export * from './device';
 export * from './fixtures';
 export * from './network';
+export * from './testData';

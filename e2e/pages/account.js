@@ -1,22 +1,10 @@
-import { expect } from '@playwright/test';
-
-export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { expect, fillFields, getButton, openTab } from '../support';
 
 /** Opens the Profile tab, then the row named `rowName` if one is given. */
 export const openProfile = async (page, rowName) => {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   if (rowName) {
     await page.getByRole('button', { name: rowName }).click();
-  }
-};
-
-export const fillFields = async (page, valuesByLabel) => {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await page
-      .getByLabel(label, { exact: true })
-      .filter({ visible: true })
-      .fill(value);
   }
 };
 
@@ -27,7 +15,7 @@ export const fillNewPassword = (page, password) =>
   });
 
 export const confirmDialog = (page, name) =>
-  pressButton(page.getByTestId('confirm-dialog'), name);
+  getButton(page.getByTestId('confirm-dialog'), name).click();
 
 export const expectSignInScreen = page =>
   expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();

@@ -1,22 +1,7 @@
-import path from 'node:path';
-import { ROOT_DIRECTORY } from '../scripts/paths';
-import { getButton } from './cataloguePages';
-import { expect, pickFiles } from './support';
-
-export const getSamplePhoto = fileName =>
-  path.join(ROOT_DIRECTORY, 'dev/sample-catalogue/images', fileName);
-
-export const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
+import { expect, fillFields, getButton, getField, pickFiles } from '../support';
 
 export const followHubLink = (page, title) =>
   getButton(page, new RegExp(`^${title}\\b`)).click();
-
-export const fillFields = async (page, textsByLabel) => {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await getField(page, label).fill(text);
-  }
-};
 
 export const choosePhotos = async (page, files) => {
   await getButton(page, /^Add (a photo|photos)$/).click();

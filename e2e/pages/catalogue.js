@@ -1,15 +1,10 @@
-import { getButton } from './cartPages';
-import { expect } from './support';
-
-export { getButton };
+import { expect, getButton } from '../support';
 
 /** The tile or row that opens the design `designNo`. */
 export const getDesign = (page, designNo) =>
   getButton(page, new RegExp(`^${designNo}, `));
 
 export const getDesigns = page => getButton(page, /^[A-Z]+-\d+, /);
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export const openCollection = async (page, name) => {
   await getButton(page, new RegExp(`^${name}, \\d+ design`)).click();
@@ -35,15 +30,3 @@ export const scrollIntoView = (page, locator) =>
     await page.mouse.wheel(0, 700);
     await expect(locator).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-
-const readStorage = async page =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
-
-/** Reloads once the app's queued writes have reached storage. */
-export const restartApp = async page => {
-  await expect(async () => {
-    const storageBefore = await readStorage(page);
-    expect(await readStorage(page)).toBe(storageBefore);
-  }).toPass();
-  await page.reload();
-};

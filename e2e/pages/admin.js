@@ -1,4 +1,4 @@
-import { expect, pickFiles } from './support';
+import { expect, getButton, openTab, pickFiles } from '../support';
 
 export const NEW_BUYER = {
   businessName: 'Shah & Sons',
@@ -9,14 +9,9 @@ export const NEW_BUYER = {
 export const IMPORT_HEADER =
   'designNo,name,collections,category,purity,grossWeight,netWeight,makingCharge';
 
-export const getButton = (page, name) => page.getByRole('button', { name });
-
-export const openBuyers = page =>
-  page.getByRole('tab', { name: 'Buyers' }).click();
-
 export const openBuyer = async (page, businessName) => {
-  await openBuyers(page);
-  await getButton(page, businessName).click();
+  await openTab(page, 'Buyers');
+  await getButton(page, new RegExp(`^${businessName}`)).click();
 };
 
 export const fillBuyerForm = async (page, buyer) => {

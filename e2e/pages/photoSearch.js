@@ -1,13 +1,7 @@
 import fs from 'node:fs';
-import path from 'node:path';
-import { ROOT_DIRECTORY } from '../scripts/paths';
-import { getButton } from './cataloguePages';
-import { expect, pickFiles } from './support';
+import { expect, getButton, getSampleImagePath, pickFiles } from '../support';
 
 const INDEXING_TIMEOUT_MS = 120_000;
-
-export const getSampleImagePath = fileName =>
-  path.join(ROOT_DIRECTORY, 'dev/sample-catalogue/images', fileName);
 
 /** Has the server index the images of `designNos` and no others, and waits for it. */
 export const indexDesigns = async (server, designNos) => {

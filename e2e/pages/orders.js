@@ -1,17 +1,15 @@
-import { getButton, openTab } from './cataloguePages';
-
-export const openOrdersTab = page => openTab(page, 'Orders');
+import { getButton, openTab } from '../support';
 
 export const getOrderCard = (page, orderNo) =>
   page.getByRole('button', { name: new RegExp(`${orderNo}.*net$`) });
 
 export const openOrder = async (page, orderNo) => {
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await getOrderCard(page, orderNo).click();
 };
 
 export const openNotifications = page =>
-  page.getByRole('button', { name: /^Notifications/ }).click();
+  getButton(page, /^Notifications/).click();
 
 /** Presses the button of the open status sheet, whose label repeats the screen's. */
 export const submitStatusSheet = (page, label) =>

@@ -1,7 +1,4 @@
-import { expect } from './support';
-
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+import { BUYER, expect, getButton } from '../support';
 
 /** Returns a figure of the totals on display: pieces, gross, net or amount. */
 export const getTotal = (page, name) =>
@@ -17,4 +14,13 @@ export const openCart = async page => {
 export const openReview = async page => {
   await getButton(page, 'Place order').click();
   await expect(getButton(page, 'Confirm order')).toBeEnabled();
+};
+
+/** Signs in on a new phone whose cart holds `lines`, and opens the Cart tab. */
+export const openPhoneWithCart = async ({ buyerApi, openPhone }, lines) => {
+  await buyerApi.addToCart(lines);
+  const page = await openPhone(BUYER);
+  await openCart(page);
+  await expect(getButton(page, 'Download quotation')).toBeEnabled();
+  return page;
 };

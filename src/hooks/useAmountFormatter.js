@@ -4,8 +4,8 @@ import { selectIsShowroomMode } from '../features/preferences/preferencesSlice';
 import { getCacheKey, selectCachedResponse } from '../store/responseCacheSlice';
 import { DEFAULT_CURRENCY, formatAmount } from '../utils/format';
 
-export const HIDDEN_AMOUNT = 'Hidden';
-export const MISSING_AMOUNT = 'Price on request';
+const HIDDEN_AMOUNT = 'Hidden';
+const MISSING_AMOUNT = 'Price on request';
 
 const SUPPLIER_CACHE_KEY = getCacheKey('getSupplier');
 

@@ -8,36 +8,16 @@ import AdminBuyersScreen from '../screens/Admin/AdminBuyersScreen';
 import AdminDesignsScreen from '../screens/Admin/AdminDesignsScreen';
 import AdminOrdersScreen from '../screens/Admin/AdminOrdersScreen';
 import HubScreen from '../screens/Admin/HubScreen';
-import { TAB_NAVIGATOR_PROPS, Tabs } from './tabs';
+import ScreenTabs from './ScreenTabs';
 
-const AdminTabs = () => (
-  <Tabs.Navigator {...TAB_NAVIGATOR_PROPS}>
-    <Tabs.Screen
-      name="Hub"
-      component={HubScreen}
-      options={{ title: 'Hub', icon: LayoutGrid }}
-    />
-    <Tabs.Screen
-      name="AdminOrders"
-      component={AdminOrdersScreen}
-      options={{ title: 'Orders', icon: Package }}
-    />
-    <Tabs.Screen
-      name="AdminDesigns"
-      component={AdminDesignsScreen}
-      options={{ title: 'Designs', icon: Gem }}
-    />
-    <Tabs.Screen
-      name="AdminBuyers"
-      component={AdminBuyersScreen}
-      options={{ title: 'Buyers', icon: Store }}
-    />
-    <Tabs.Screen
-      name="Profile"
-      component={ProfileScreen}
-      options={{ title: 'Profile', icon: UserRound }}
-    />
-  </Tabs.Navigator>
-);
+const SCREENS = {
+  Hub: { component: HubScreen, title: 'Hub', icon: LayoutGrid },
+  AdminOrders: { component: AdminOrdersScreen, title: 'Orders', icon: Package },
+  AdminDesigns: { component: AdminDesignsScreen, title: 'Designs', icon: Gem },
+  AdminBuyers: { component: AdminBuyersScreen, title: 'Buyers', icon: Store },
+  Profile: { component: ProfileScreen, title: 'Profile', icon: UserRound },
+};
+
+const AdminTabs = () => <ScreenTabs screens={SCREENS} />;
 
 export default AdminTabs;

@@ -12,42 +12,26 @@ import HomeScreen from '../screens/Catalogue/HomeScreen';
 import OrdersScreen from '../screens/Orders/OrdersScreen';
 import WishlistScreen from '../screens/Wishlist/WishlistScreen';
 import ScreenStack from './ScreenStack';
-import { TAB_NAVIGATOR_PROPS, Tabs } from './tabs';
+import ScreenTabs from './ScreenTabs';
 
 const HOME_SCREENS = { Home: HomeScreen, Collection: CollectionScreen };
 
 const HomeStack = () => <ScreenStack screens={HOME_SCREENS} />;
 
+const SCREENS = {
+  HomeTab: { component: HomeStack, title: 'Home', icon: House },
+  Wishlist: { component: WishlistScreen, title: 'Wishlist', icon: Heart },
+  Cart: { component: CartScreen, title: 'Cart', icon: ShoppingBag },
+  Orders: { component: OrdersScreen, title: 'Orders', icon: Package },
+  Profile: { component: ProfileScreen, title: 'Profile', icon: UserRound },
+};
+
 const BuyerTabs = () => {
-  const lineCount = useSelector(selectCartLineCount);
+  const tabBarBadge = useSelector(selectCartLineCount);
   return (
-    <Tabs.Navigator {...TAB_NAVIGATOR_PROPS}>
-      <Tabs.Screen
-        name="HomeTab"
-        component={HomeStack}
-        options={{ title: 'Home', icon: House }}
-      />
-      <Tabs.Screen
-        name="Wishlist"
-        component={WishlistScreen}
-        options={{ title: 'Wishlist', icon: Heart }}
-      />
-      <Tabs.Screen
-        name="Cart"
-        component={CartScreen}
-        options={{ title: 'Cart', icon: ShoppingBag, tabBarBadge: lineCount }}
-      />
-      <Tabs.Screen
-        name="Orders"
-        component={OrdersScreen}
-        options={{ title: 'Orders', icon: Package }}
-      />
-      <Tabs.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={{ title: 'Profile', icon: UserRound }}
-      />
-    </Tabs.Navigator>
+    <ScreenTabs
+      screens={{ ...SCREENS, Cart: { ...SCREENS.Cart, tabBarBadge } }}
+    />
   );
 };
 

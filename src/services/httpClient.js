@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { isTransientError, OFFLINE_ERROR } from '../utils/errors';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 export const UPLOAD_TIMEOUT_MS = 120000;
 
 const SESSION_ENDED_ERROR = {

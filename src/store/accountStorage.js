@@ -1,7 +1,7 @@
 import without from 'lodash/without';
 import { createTaskQueue } from '../utils/createTaskQueue';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const MANIFEST_KEY = 'manifest';
 const SIGN_OUT_REASON_KEY = 'signOutReason';

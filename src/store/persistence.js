@@ -1,6 +1,9 @@
 import pick from 'lodash/pick';
 import { shallowEqual } from 'react-redux';
-import { storageStatusChanged } from '../features/sync/syncStatusSlice';
+import {
+  selectHasStorageFailed,
+  storageStatusChanged,
+} from '../features/sync/syncStatusSlice';
 
 // Changing the shape of one of these slices needs a new STORAGE_FORMAT_VERSION
 // and a migration.
@@ -33,7 +36,7 @@ export const persistStore = store => {
   let previousState = null;
 
   const reportStatus = hasStorageFailed => {
-    if (hasStorageFailed !== store.getState().syncStatus.hasStorageFailed) {
+    if (hasStorageFailed !== selectHasStorageFailed(store.getState())) {
       store.dispatch(storageStatusChanged(hasStorageFailed));
     }
   };

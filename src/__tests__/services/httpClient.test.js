@@ -9,8 +9,8 @@ import {
   createTestPhone,
   dropRequests,
   dropResponses,
+  failRequests,
   holdResponses,
-  HttpError,
 } from '../support';
 
 const sendRequest = (store, config = { url: '/rates' }) =>
@@ -55,8 +55,9 @@ test('a lost refresh response keeps the session', async () => {
 test('a refused refresh signs out', async () => {
   const { server, store } = await createTestPhone();
   server.tokenGeneration += 1;
-  server.on('POST /auth/refresh', () => {
-    throw new HttpError(401, 'unauthorized');
+  failRequests(server, 'POST /auth/refresh', {
+    status: 401,
+    code: 'unauthorized',
   });
 
   await expect(sendRequest(store)).rejects.toMatchObject({ status: 401 });

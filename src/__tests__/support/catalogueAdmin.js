@@ -1,16 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createCollection, createDesign, createRate } from './factories';
 import { createFakeServer } from './fakeServer';
-import { advanceTime, press, renderApp } from './renderApp';
+import { press, renderApp } from './renderApp';
 
 export const getImageUrl = number =>
   `/media/${String(number).padStart(32, '0')}.jpg`;
-
-export const createPhotoFile = name => ({
-  uri: `file:///${name}`,
-  name,
-  formDataValue: name,
-});
 
 const findById = (items, id) => items.find(item => item.id === id);
 
@@ -58,13 +51,3 @@ export const openAdminScreen = async (linkTitle, serverData) => {
   await press(new RegExp(`^${linkTitle}`));
   return app;
 };
-
-export const fillFields = async textsByLabel => {
-  Object.entries(textsByLabel).forEach(([label, text]) =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-  await advanceTime();
-};
-
-export const getRequestBodies = (server, route) =>
-  server.getRequests(route).map(request => request.body);

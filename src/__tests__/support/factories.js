@@ -59,3 +59,10 @@ export const createCollection = overrides => ({
   designCount: 1,
   ...overrides,
 });
+
+/** An upload file, as the platform's pickers return it. */
+export const createPhotoFile = name => ({
+  uri: `file:///${name}`,
+  name,
+  formDataValue: name,
+});

@@ -1,4 +1,14 @@
-import { ConnectionError } from './fakeServer';
+import { ConnectionError, HttpError } from './fakeServer';
+
+/** Answers `route` with an error response. Returns a function that ends the fault. */
+export const failRequests = (
+  server,
+  route,
+  { status = 503, code = 'service_unavailable', fields } = {},
+) =>
+  server.on(route, () => {
+    throw new HttpError(status, code, fields);
+  });
 
 /** The requests to `route` never arrive. Returns a function that ends the fault. */
 export const dropRequests = (server, route) =>

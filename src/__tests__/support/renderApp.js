@@ -1,4 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { setIsConnected } from './fakeNetInfo';
 import { API_URL, createTestPhone } from './testPhone';
@@ -19,6 +25,13 @@ export const press = async (name, role = 'button') => {
 };
 
 export const openTab = title => press(new RegExp(`^${title}`), 'tab');
+
+export const fillFields = async textsByLabel => {
+  Object.entries(textsByLabel).forEach(([label, text]) =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+  await advanceTime();
+};
 
 /**
  * Launches the whole app against a fake server, signed in as `user` (by default

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { api, fetchFresh, sendMutation } from '../../store/api';
+import { shareTextFile } from '../../utils/shareTextFile';
 import { userUpdated } from '../session/sessionSlice';
 import { endSession } from '../session/sessionThunks';
 
@@ -20,12 +21,9 @@ export const shareAccountData =
   () =>
   async (dispatch, getState, { platform }) => {
     const data = await dispatch(fetchFresh(api.endpoints.exportAccountData));
-    const path = await platform.files.writeTextFile({
+    await shareTextFile(platform.files, {
       fileName: `karatline-data-${format(new Date(), 'yyyy-MM-dd')}.json`,
       text: JSON.stringify(data, null, 2),
-    });
-    await platform.files.shareFile({
-      path,
       mimeType: 'application/json',
       title: 'My Karatline data',
     });

@@ -1,9 +1,14 @@
+import { formatLineName } from '../../utils/format';
+
 export const MAX_QTY = 999;
 export const MAX_LINE_COUNT = 500;
 export const MAX_REMARK_LENGTH = 200;
 
 export const getLineKey = ({ designId, size }) =>
   size === null ? designId : `${designId}/${size}`;
+
+export const getLineName = ({ design, size }) =>
+  formatLineName({ designNo: design.designNo, size });
 
 /** Returns the sizes that can be ordered; null stands for "one size". */
 export const getOrderableSizes = design =>

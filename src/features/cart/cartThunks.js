@@ -1,12 +1,12 @@
-import { formatLineName } from '../../utils/format';
 import { editsQueued } from '../sync/editQueueSlice';
 import { syncQueue } from '../sync/syncThunks';
 import {
-  getAvailabilityErrorCode,
-  getLineKey,
   MAX_LINE_COUNT,
   MAX_QTY,
   MAX_REMARK_LENGTH,
+  getAvailabilityErrorCode,
+  getLineKey,
+  getLineName,
 } from './cartRules';
 import { selectCartLinesByKey, selectExistingLineKeys } from './cartSelectors';
 
@@ -18,14 +18,14 @@ const createEdit = (line, state) => {
   const currentRemark = selectCartLinesByKey(state).get(key)?.remark;
   const values = {
     qty,
-    // An omitted remark is kept, which leaves another phone's remark in place.
+    // An omitted remark is not changed, which preserves another phone's remark.
     remark: remark === currentRemark ? undefined : remark,
     // Lets the server refuse the edit if another phone has ordered the line.
     isExistingLine: selectExistingLineKeys(state).has(key),
   };
   return {
     key,
-    label: formatLineName({ designNo: design.designNo, size }),
+    label: getLineName(line),
     body: {
       designId: design.id,
       size,

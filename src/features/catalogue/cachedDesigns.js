@@ -24,7 +24,7 @@ const extractDesigns = ({ endpointName, data }) => {
 
 /**
  * Every design stored on this phone. The latest response wins, except over the
- * cart and the wishlist, which alone learn that a design became inactive.
+ * cart and the wishlist, whose responses alone include inactive designs.
  */
 const selectCachedDesignsById = createSelector(
   [

@@ -4,6 +4,7 @@ import { useToast } from '../../components/common';
 import { usePlatform } from '../../hooks/usePlatform';
 import { api, fetchFresh } from '../../store/api';
 import { getErrorMessage } from '../../utils/errors';
+import { shareTextFile } from '../../utils/shareTextFile';
 
 export const useTemplateShare = () => {
   const dispatch = useDispatch();
@@ -15,12 +16,9 @@ export const useTemplateShare = () => {
     setIsSharing(true);
     try {
       const text = await dispatch(fetchFresh(api.endpoints.getImportTemplate));
-      const path = await files.writeTextFile({
+      await shareTextFile(files, {
         fileName: 'karatline-designs.csv',
         text,
-      });
-      await files.shareFile({
-        path,
         mimeType: 'text/csv',
         title: 'Import template',
       });

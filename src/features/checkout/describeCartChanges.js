@@ -1,11 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
-import { formatCount, formatLineName, formatWeight } from '../../utils/format';
-import { getLineKey } from '../cart/cartRules';
+import { formatCount, formatWeight } from '../../utils/format';
+import { getLineKey, getLineName } from '../cart/cartRules';
 import { findRatePerGram } from '../pricing/pricing';
-
-const getLineName = ({ design, size }) =>
-  formatLineName({ designNo: design.designNo, size });
 
 const describeChange = (subject, previousText, currentText) =>
   previousText === currentText

@@ -8,7 +8,7 @@ const STALE_CART_CODES = ['cart_changed', 'cart_empty', 'cart_lines_invalid'];
 
 // A second tap meant for the previous button, or for the previous amounts, must
 // not confirm a cart that has only just appeared.
-export const CONFIRM_DELAY_MS = 600;
+const CONFIRM_DELAY_MS = 600;
 
 const selectDisplayedCart = state => ({
   lines: selectCartLines(state),

@@ -9,7 +9,7 @@ import {
 import { selectUser } from '../session/sessionSlice';
 import { describeNotification } from './describeNotification';
 
-// After a long absence the rest are left to the bell.
+// Older notifications of a backlog appear only in the Notifications screen.
 export const MAX_DISPLAYED_COUNT = 5;
 
 /** Returns the platform's `PushGateway`, with its cursor stored per account. */

@@ -1,4 +1,5 @@
 import { api, sendMutation } from '../../store/api';
+import { shareTextFile } from '../../utils/shareTextFile';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -37,13 +38,10 @@ export const shareOrderCsv =
       url: `/orders/${order.id}/export`,
       responseType: 'text',
     });
-    const path = await platform.files.writeTextFile({
+    await shareTextFile(platform.files, {
       fileName: `${order.orderNo}.csv`,
       // Decoding the response can drop the mark, which Excel needs to read UTF-8.
       text: text.replace(/^\ufeff?/, BYTE_ORDER_MARK),
-    });
-    await platform.files.shareFile({
-      path,
       mimeType: 'text/csv',
       title: `Order ${order.orderNo}`,
     });

@@ -9,17 +9,17 @@ import { api } from '../../store/api';
 export const usePhotoSearch = () => {
   const upload = useUpload(api.endpoints.searchByPhoto, 'file');
   const [search, setSearch] = useState(null);
-  const latestRequestId = useRef(0);
+  const latestRequestIdRef = useRef(0);
 
   const searchByPhoto = async photo => {
-    const requestId = ++latestRequestId.current;
+    const requestId = ++latestRequestIdRef.current;
     setSearch({ photo });
     const outcome = await upload({ files: [photo] }).then(
       matches => ({ matches }),
       error => ({ error }),
     );
     // The response for a replaced photo may arrive last.
-    if (requestId === latestRequestId.current) {
+    if (requestId === latestRequestIdRef.current) {
       setSearch({ photo, ...outcome });
     }
   };

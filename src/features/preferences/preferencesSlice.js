@@ -12,14 +12,10 @@ export const preferencesSlice = createSlice({
     preferencesChanged: (state, { payload }) => {
       Object.assign(state, payload);
     },
-    preferenceRemoved: (state, { payload: key }) => {
-      delete state[key];
-    },
   },
 });
 
-export const { preferencesChanged, preferenceRemoved } =
-  preferencesSlice.actions;
+export const { preferencesChanged } = preferencesSlice.actions;
 
 export const selectPreference = (state, key) => state.preferences[key];
 export const selectIsShowroomMode = state => state.preferences.isShowroomMode;

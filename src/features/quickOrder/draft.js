@@ -18,8 +18,8 @@ export const addScanToDraft = item => (dispatch, getState) =>
 
 /**
  * Moves the ready `rows`, which were read from `text`, from the draft to the
- * cart. Returns false and adds nothing if the draft is no longer `text`, which
- * is what a second tap meets.
+ * cart. Returns false and adds nothing if the draft is no longer `text`, as on
+ * a second tap.
  */
 export const moveRowsToCart = (rows, text) => (dispatch, getState) => {
   if (selectDraft(getState()) !== text) {

@@ -17,12 +17,12 @@ export const createQuestion = (type, message, choices = []) => ({
   choices,
 });
 
-export const createChoice = (label, order, changes) => ({
+export const createChoice = (label, entry, changes) => ({
   label,
-  text: formatEntry({ ...order, ...changes }),
+  text: formatEntry({ ...entry, ...changes }),
 });
 
-export const askReading = (order, readings) =>
+export const askReading = (entry, readings) =>
   readings.length === 0
     ? createQuestion('unreadable', 'Size and quantity are not clear')
     : createQuestion(
@@ -31,22 +31,22 @@ export const askReading = (order, readings) =>
           ? 'Is this what you meant?'
           : 'Which did you mean?',
         readings.map(({ items }) =>
-          createChoice(describeItems(items) || order.design.designNo, order, {
+          createChoice(describeItems(items) || entry.design.designNo, entry, {
             items,
           }),
         ),
       );
 
-const askSize = order => {
-  const { design, items } = order;
+const askSize = entry => {
+  const { design, items } = entry;
   const orderableSizes = getOrderableSizes(design);
   const item = items.find(({ size }) => !orderableSizes.includes(size));
   if (!item) {
     return null;
   }
   const chooseSize = (label, size) =>
-    createChoice(label, order, {
-      items: items.map(each => (each === item ? { ...each, size } : each)),
+    createChoice(label, entry, {
+      items: items.map(other => (other === item ? { ...item, size } : other)),
     });
   if (design.sizes.length === 0) {
     return createQuestion(
@@ -64,14 +64,14 @@ const askSize = order => {
   );
 };
 
-const askQuantity = order => {
-  const { items } = order;
+const askQuantity = entry => {
+  const { items } = entry;
   if (items.some(({ qty }) => qty === null)) {
     return createQuestion(
       'quantity',
       items.length === 1 ? 'How many pieces?' : 'How many of each size?',
       COMMON_QUANTITIES.map(qty =>
-        createChoice(String(qty), order, {
+        createChoice(String(qty), entry, {
           items: items.map(({ size }) => ({ size, qty })),
         }),
       ),
@@ -84,15 +84,15 @@ const askQuantity = order => {
     : createQuestion('limit', `Order from 1 to ${MAX_QTY} pieces`);
 };
 
-const askRemark = order => {
-  const { remark, unknownText } = order;
+const askRemark = entry => {
+  const { remark, unknownText } = entry;
   if (unknownText) {
     return createQuestion('remark', `Is “${unknownText}” a remark?`, [
-      createChoice('Send as remark', order, {
+      createChoice('Send as remark', entry, {
         unknownText: '',
         remark: `${unknownText} ${remark}`.trim(),
       }),
-      createChoice('Leave it out', order, { unknownText: '' }),
+      createChoice('Leave it out', entry, { unknownText: '' }),
     ]);
   }
   return remark.length > MAX_REMARK_LENGTH
@@ -104,5 +104,5 @@ const askRemark = order => {
 };
 
 /** Returns the next question about an entry with one reading, or null. */
-export const findQuestion = order =>
-  askSize(order) ?? askQuantity(order) ?? askRemark(order);
+export const findQuestion = entry =>
+  askSize(entry) ?? askQuantity(entry) ?? askRemark(entry);

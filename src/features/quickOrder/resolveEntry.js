@@ -62,7 +62,7 @@ export const resolveEntry = (text, designsByCode) => {
       `${body.slice(0, match.start)} ${body.slice(match.end)}`,
     ) &&
     !isUncertain;
-  const order = {
+  const entry = {
     text,
     design: match.design,
     items: isCertain ? readings[0].items : [],
@@ -71,9 +71,9 @@ export const resolveEntry = (text, designsByCode) => {
     repeatMarker: details.repeatMarker,
   };
   const question = isCertain
-    ? findQuestion(order)
-    : askReading(order, readings);
+    ? findQuestion(entry)
+    : askReading(entry, readings);
   return question
-    ? { ...order, status: 'question', question }
-    : { ...order, status: 'ready' };
+    ? { ...entry, status: 'question', question }
+    : { ...entry, status: 'ready' };
 };

@@ -56,7 +56,9 @@ const splitTokens = (text, design) => {
   let remainder = text;
   while (remainder) {
     const input = remainder;
-    const [type, pattern] = patterns.find(([, each]) => each.test(input));
+    const [type, pattern] = patterns.find(([, candidate]) =>
+      candidate.test(input),
+    );
     const [tokenText] = input.match(pattern);
     const followsDash = Boolean(tokens.at(-1)?.text.includes('-'));
     tokens.push({ type, text: tokenText, followsDash });

@@ -66,7 +66,7 @@ export const createQuotation = ({
     isAtCost: markupPercent === 0,
     snapshot,
     totals: calculateTotals(snapshot),
-    // Rates stay at the market's level: a raised rate would reveal the markup.
+    // Rates are not marked up: a raised rate would reveal the markup.
     rates: cart.rates
       .filter(rate => snapshot.some(line => line.purity === rate.purity))
       .map(rate => pick(rate, ['purity', 'ratePerGram'])),

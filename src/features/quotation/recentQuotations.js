@@ -7,7 +7,7 @@ import {
 
 export const MAX_QUOTATION_COUNT = 20;
 // Keeps the stored record under 1 MB.
-export const MAX_STORED_LINE_COUNT = 1500;
+const MAX_STORED_LINE_COUNT = 1500;
 
 const NO_QUOTATIONS = [];
 

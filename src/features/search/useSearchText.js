@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-export const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 
 /**
  * The state of a search field. `searchText` is `text`, trimmed, once typing has

@@ -13,7 +13,7 @@ const FLUSH_DELAY_MS = 300;
 const RETRY_DELAY_MS = 5000;
 
 /**
- * Keeps 'cart' or 'wishlist' in step with the server: on launch, on reconnect,
+ * Keeps 'cart' or 'wishlist' synchronised with the server: on launch, on reconnect,
  * on return to the foreground and shortly after each edit. Failures reach the
  * screens through `selectSyncError`.
  */

@@ -3,13 +3,13 @@ import { Linking } from 'react-native';
 import {
   createFakePlatform,
   createFakeServer,
-  HttpError,
+  failRequests,
+  fillFields,
   openTab,
   press,
   renderApp,
   setIsOnline,
 } from '../../support';
-import { fillFields } from '../../support/forms';
 
 const renderProfile = async options => {
   const app = await renderApp(options);
@@ -116,7 +116,7 @@ describe('Contact details', () => {
   const editContactPerson = async () => {
     const app = await renderProfile();
     await press('Contact details');
-    fillFields({ 'Contact person': ' Nita Mehta ' });
+    await fillFields({ 'Contact person': ' Nita Mehta ' });
     return app;
   };
 
@@ -133,9 +133,7 @@ describe('Contact details', () => {
 
   test('keeps the edits after a failed save', async () => {
     const { server } = await editContactPerson();
-    server.on('PATCH /me', () => {
-      throw new HttpError(503, 'service_unavailable');
-    });
+    failRequests(server, 'PATCH /me');
 
     await press('Save');
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createFakeServer,
-  HttpError,
-  openTab,
   PASSWORD,
+  createFakeServer,
+  failRequests,
+  fillFields,
+  openTab,
   press,
   renderApp,
 } from '../../support';
-import { fillFields } from '../../support/forms';
 
 const SUMMARY = {
   wishlistCount: 12,
@@ -31,7 +31,7 @@ const renderYourData = async (userName = 'buyer') => {
 
 const submitDeletion = async () => {
   await press('Delete my account');
-  fillFields({ 'Your password': PASSWORD });
+  await fillFields({ 'Your password': PASSWORD });
   await press('Delete account');
 };
 
@@ -52,9 +52,7 @@ test('offers an admin the download but no deletion', async () => {
 
 test('reports a failed download and shares nothing', async () => {
   const { server, platform } = await renderYourData();
-  server.on('GET /me/export', () => {
-    throw new HttpError(503, 'service_unavailable');
-  });
+  failRequests(server, 'GET /me/export');
 
   await press('Download my data');
 
@@ -73,8 +71,9 @@ test('deletes nothing unless the dialog is confirmed', async () => {
 
 test('explains a refusal for an order that was placed meanwhile', async () => {
   const { server } = await renderYourData();
-  server.on('POST /me/deletion', () => {
-    throw new HttpError(409, 'orders_open');
+  failRequests(server, 'POST /me/deletion', {
+    status: 409,
+    code: 'orders_open',
   });
   await submitDeletion();
 

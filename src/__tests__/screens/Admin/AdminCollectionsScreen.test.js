@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createCollection, HttpError, press } from '../../support';
 import {
+  createCollection,
   createPhotoFile,
+  failRequests,
   fillFields,
-  getImageUrl,
-  getRequestBodies,
-  openAdminScreen,
-} from '../../support/catalogueAdmin';
+  press,
+} from '../../support';
+import { getImageUrl, openAdminScreen } from '../../support/catalogueAdmin';
 
 const openCollections = () =>
   openAdminScreen('Collections', {
@@ -36,7 +36,7 @@ test('a new collection is saved with its cover and then listed', async () => {
 
   await press('Save collection');
 
-  expect(getRequestBodies(server, 'POST /collections')).toEqual([
+  expect(server.getRequestBodies('POST /collections')).toEqual([
     { name: 'Pearls', coverImageUrl: getImageUrl(1), active: true },
   ]);
   expect(getListedNames()).toContain('Pearls');
@@ -51,7 +51,7 @@ test('a collection loses its cover and becomes inactive', async () => {
 
   await press('Save collection');
 
-  expect(getRequestBodies(server, 'PATCH /collections/*')).toEqual([
+  expect(server.getRequestBodies('PATCH /collections/*')).toEqual([
     { coverImageUrl: null, active: false },
   ]);
   expect(screen.getByText('Inactive')).toBeOnTheScreen();
@@ -99,8 +99,9 @@ test('a collection added meanwhile joins the end of the draft order', async () =
   const { server } = await openCollections();
   await moveTempleUp();
   server.collections.push(createCollection({ name: 'Pearls' }));
-  const restoreRoute = server.on('PUT /collection-order', () => {
-    throw new HttpError(409, 'collections_changed');
+  const restoreRoute = failRequests(server, 'PUT /collection-order', {
+    status: 409,
+    code: 'collections_changed',
   });
   await press('Save arrangement');
   expect(screen.getByText(/added meanwhile/)).toBeOnTheScreen();

@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   ConnectionError,
+  advanceTime,
   createCollection,
   createDesign,
-  HttpError,
+  createPhotoFile,
+  failRequests,
+  fillFields,
   press,
 } from '../../support';
-import {
-  createPhotoFile,
-  fillFields,
-  getImageUrl,
-  getRequestBodies,
-  openAdminScreen,
-} from '../../support/catalogueAdmin';
+import { getImageUrl, openAdminScreen } from '../../support/catalogueAdmin';
 import { dropRequests, holdResponses } from '../../support/faults';
 
 const openNewDesign = async serverData => {
@@ -50,7 +46,7 @@ const choosePhotos = async (platform, ...names) => {
 
 const saveChanges = async server => {
   await press('Save design');
-  return getRequestBodies(server, 'PATCH /designs/*');
+  return server.getRequestBodies('PATCH /designs/*');
 };
 
 describe('fields', () => {
@@ -75,7 +71,7 @@ describe('fields', () => {
 
     await press('Save design');
 
-    expect(getRequestBodies(server, 'POST /designs')).toEqual([
+    expect(server.getRequestBodies('POST /designs')).toEqual([
       {
         designNo: 'R-102',
         name: 'Slim Band',
@@ -164,10 +160,12 @@ describe('fields', () => {
 
   test("the server's refusal appears beside its field", async () => {
     const { server } = await openNewDesign();
-    server.on('POST /designs', () => {
-      throw new HttpError(409, 'design_no_exists', {
+    failRequests(server, 'POST /designs', {
+      status: 409,
+      code: 'design_no_exists',
+      fields: {
         designNo: 'Another design has this number',
-      });
+      },
     });
     await fillRequiredFields();
 

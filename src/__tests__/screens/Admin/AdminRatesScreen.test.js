@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { CREATED_AT, press, setIsOnline } from '../../support';
-import {
-  fillFields,
-  getRequestBodies,
-  openAdminScreen,
-} from '../../support/catalogueAdmin';
+import { CREATED_AT, fillFields, press, setIsOnline } from '../../support';
+import { openAdminScreen } from '../../support/catalogueAdmin';
 
 const saveRate = async (metalName, text) => {
   await press(new RegExp(`^${metalName}`));
@@ -14,7 +10,7 @@ const saveRate = async (metalName, text) => {
 };
 
 const getSentRates = server =>
-  getRequestBodies(server, 'PUT /rates/*').map(body => body.ratePerGram);
+  server.getRequestBodies('PUT /rates/*').map(body => body.ratePerGram);
 
 test('a change of 20% is saved without a question and shown', async () => {
   const { server } = await openAdminScreen('Rates');
@@ -99,7 +95,7 @@ test('a new currency asks first and then applies to the rates', async () => {
 
   await press('Change currency');
 
-  expect(getRequestBodies(server, 'PATCH /supplier')).toEqual([
+  expect(server.getRequestBodies('PATCH /supplier')).toEqual([
     { currency: 'USD' },
   ]);
   expect(screen.getByText('$6,000.00')).toBeOnTheScreen();

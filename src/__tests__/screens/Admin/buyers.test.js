@@ -1,19 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createFakeServer,
   createUser,
   dropRequests,
-  HttpError,
+  failRequests,
+  fillFields,
   openTab,
   press,
   renderApp,
 } from '../../support';
 
 const GENERATED_PASSWORD = 'k7mp-x3rq-9tdw';
-
-const enterText = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 const openBuyers = async () => {
   const server = createFakeServer();
@@ -36,20 +34,20 @@ const openBuyer = async () => {
 
 const fillNewBuyer = async () => {
   await press('Add a buyer');
-  enterText('Business name', 'Shah & Sons');
-  enterText('Contact person', 'Priya Shah');
-  enterText('Account ID (e-mail)', 'priya@example.com');
+  await fillFields({
+    'Business name': 'Shah & Sons',
+    'Contact person': 'Priya Shah',
+    'Account ID (e-mail)': 'priya@example.com',
+  });
   await press('Generate');
 };
 
-const getPatchBodies = server =>
-  server.getRequests('PATCH /buyers/*').map(request => request.body);
+const getPatchBodies = server => server.getRequestBodies('PATCH /buyers/*');
 
 test('the search narrows the list', async () => {
   await openBuyers();
 
-  enterText('Search buyers', 'Kaveri');
-  await advanceTime();
+  await fillFields({ 'Search buyers': 'Kaveri' });
   await advanceTime();
 
   expect(screen.getByText('Kaveri Gold House')).toBeOnTheScreen();
@@ -84,8 +82,10 @@ test("a new buyer's sign-in details can be shared", async () => {
 
 test("the server's field error is shown and the form is kept", async () => {
   const { server } = await openBuyers();
-  server.on('POST /buyers', () => {
-    throw new HttpError(409, 'email_exists', { email: 'Already in use' });
+  failRequests(server, 'POST /buyers', {
+    status: 409,
+    code: 'email_exists',
+    fields: { email: 'Already in use' },
   });
   await fillNewBuyer();
 
@@ -107,7 +107,7 @@ test('leaving an edited form asks first', async () => {
 test('saving sends only the edited fields and updates the list', async () => {
   const { server } = await openBuyer();
 
-  enterText('Business name', 'Mehta Heritage');
+  await fillFields({ 'Business name': 'Mehta Heritage' });
   await press('Save');
   await advanceTime();
 
@@ -117,7 +117,7 @@ test('saving sends only the edited fields and updates the list', async () => {
 
 test('disabling waits for confirmation and keeps unsaved edits', async () => {
   const { server } = await openBuyer();
-  enterText('Contact person', 'Asha R. Mehta');
+  await fillFields({ 'Contact person': 'Asha R. Mehta' });
 
   await press('Disable buyer');
   expect(getPatchBodies(server)).toEqual([]);

@@ -3,18 +3,12 @@ import {
   createCollection,
   createFakeServer,
   dropRequests,
-  placeFakeOrder,
   press,
   renderApp,
 } from '../../support';
+import { createServerWithOrder } from '../../support/orderFixtures';
 
 const renderHub = server => renderApp({ server, user: server.admin });
-
-const createServerWithOrder = () => {
-  const server = createFakeServer();
-  placeFakeOrder(server, server.buyer);
-  return server;
-};
 
 test('the checklist links only the steps that are not done', async () => {
   await renderHub(createFakeServer({ designs: [] }));
@@ -32,14 +26,14 @@ test('the checklist disappears once every step is done', async () => {
 });
 
 test('a waiting order replaces an unfinished checklist', async () => {
-  await renderHub(createServerWithOrder());
+  await renderHub(createServerWithOrder().server);
 
   expect(screen.queryByText(/steps done/)).toBeNull();
   expect(screen.getByRole('button', { name: /^Confirm KL/ })).toBeEnabled();
 });
 
 test('a count opens the orders of its status', async () => {
-  const { server } = await renderHub(createServerWithOrder());
+  const { server } = await renderHub(createServerWithOrder().server);
 
   await press(/To start/);
 
@@ -73,7 +67,7 @@ test('a count at the limit is shown as a lower bound', async () => {
 });
 
 test('Retry loads the Hub after a failure', async () => {
-  const server = createServerWithOrder();
+  const { server } = createServerWithOrder();
   const restoreRoute = dropRequests(server, 'GET /overview');
   await renderHub(server);
 

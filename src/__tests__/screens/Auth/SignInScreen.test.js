@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createFakeServer,
-  HttpError,
   PASSWORD,
+  createFakeServer,
+  failRequests,
+  fillFields,
   press,
   renderApp,
   setIsOnline,
 } from '../../support';
-import { fillFields } from '../../support/forms';
 
 const submitSignIn = async (email, password = PASSWORD) => {
-  fillFields({ 'Account ID (e-mail)': email, Password: password });
+  await fillFields({ 'Account ID (e-mail)': email, Password: password });
   await press('Sign in');
 };
 
@@ -48,9 +48,7 @@ describe('Sign-in', () => {
     [429, 'rate_limited', /Too many attempts/],
   ])('explains %i %s and keeps the e-mail', async (status, code, expected) => {
     const { server } = await renderApp({ user: null });
-    server.on('POST /auth/login', () => {
-      throw new HttpError(status, code);
-    });
+    failRequests(server, 'POST /auth/login', { status, code });
 
     await submitSignIn(server.buyer.email);
 
@@ -80,7 +78,7 @@ describe('Sign-in', () => {
 test('Forgot password asks for a link for the e-mail already typed', async () => {
   const { server } = await renderApp({ user: null });
   server.on('POST /auth/forgot', () => undefined);
-  fillFields({ 'Account ID (e-mail)': 'asha@example.com' });
+  await fillFields({ 'Account ID (e-mail)': 'asha@example.com' });
 
   await press('Forgot password');
   await press('Send reset link');
@@ -102,7 +100,7 @@ describe('a temporary password', () => {
   };
 
   const submitPassword = async (password, confirmation) => {
-    fillFields({
+    await fillFields({
       'New password': password,
       'Repeat new password': confirmation,
     });

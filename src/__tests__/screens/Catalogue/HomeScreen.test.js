@@ -4,7 +4,7 @@ import {
   createDesign,
   createFakeServer,
   createRate,
-  HttpError,
+  failRequests,
   openTab,
   press,
   renderApp,
@@ -13,10 +13,6 @@ import {
 
 const createServer = data =>
   createFakeServer({ collections: [createCollection()], ...data });
-
-const failRequest = () => {
-  throw new HttpError(503, 'unavailable');
-};
 
 test('shows new arrivals and the collections that have designs', async () => {
   const server = createServer({
@@ -88,7 +84,7 @@ test('an empty catalogue is being prepared, until a design is added', async () =
 
 test('a failed first load offers Retry', async () => {
   const server = createServer();
-  const restoreRoute = server.on('GET /collections', failRequest);
+  const restoreRoute = failRequests(server, 'GET /collections');
   await renderApp({ server });
 
   restoreRoute();
@@ -99,7 +95,7 @@ test('a failed first load offers Retry', async () => {
 
 test('a failed refresh keeps the stored content under its error', async () => {
   const { server, restartApp } = await renderApp({ server: createServer() });
-  server.on('GET /collections', failRequest);
+  failRequests(server, 'GET /collections');
 
   await restartApp();
 

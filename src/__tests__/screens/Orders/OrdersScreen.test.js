@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   changeFakeOrderStatus,
   createFakeServer,
-  HttpError,
+  failRequests,
   openTab,
   press,
   renderApp,
@@ -51,9 +51,7 @@ test('an empty filter leads back to all orders', async () => {
 
 test('a failed load can be retried', async () => {
   const server = createFakeServer();
-  const restoreRoute = server.on('GET /orders', () => {
-    throw new HttpError(503, 'service_unavailable');
-  });
+  const restoreRoute = failRequests(server, 'GET /orders');
   await renderApp({ server });
   await openTab('Orders');
   restoreRoute();

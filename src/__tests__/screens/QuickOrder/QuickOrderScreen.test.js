@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { MAX_DRAFT_LENGTH } from '../../../features/quickOrder/draft';
-import { advanceTime, HttpError, press, setIsOnline } from '../../support';
+import { advanceTime, failRequests, press, setIsOnline } from '../../support';
 import { getListField, openQuickOrder } from './openQuickOrder';
 
 const pasteList = async text => {
@@ -122,9 +122,7 @@ test('a list pasted offline is checked on reconnecting', async () => {
 
 test('a failed lookup can be retried', async () => {
   const { server } = await openQuickOrder();
-  const restoreRoute = server.on('POST /designs/lookup', () => {
-    throw new HttpError(503, 'service_unavailable');
-  });
+  const restoreRoute = failRequests(server, 'POST /designs/lookup');
   await pasteList('E-301 x 2');
   restoreRoute();
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createDesign,
   createFakePlatform,
   createFakeServer,
+  fillFields,
   openTab,
   press,
   renderApp,
@@ -40,9 +41,7 @@ const openQuotation = async options => {
 
 const editOptions = async valuesByLabel => {
   await press(/Edit$/);
-  Object.entries(valuesByLabel).forEach(([label, value]) =>
-    fireEvent.changeText(screen.getByLabelText(label), value),
-  );
+  await fillFields(valuesByLabel);
   await press('Update quotation');
 };
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createDesign,
-  HttpError,
+  createPhotoFile,
+  failRequests,
   press,
   renderApp,
   setIsOnline,
@@ -10,19 +11,17 @@ import {
 
 const ROUTE = 'POST /search/photo';
 
-const createPhoto = name => ({
-  uri: `file:///${name}`,
-  name,
-  formDataValue: name,
-});
-
 const createMatch = (design, score) => ({ designId: design.id, score, design });
 
 const openPhotoSearch = async () => {
   const { server, platform } = await renderApp();
   server.on(ROUTE, () => [createMatch(server.designs[0], 0.964)]);
-  platform.imagePicker.takePhoto.mockResolvedValue(createPhoto('camera.jpg'));
-  platform.imagePicker.pickPhotos.mockResolvedValue([createPhoto('saved.jpg')]);
+  platform.imagePicker.takePhoto.mockResolvedValue(
+    createPhotoFile('camera.jpg'),
+  );
+  platform.imagePicker.pickPhotos.mockResolvedValue([
+    createPhotoFile('saved.jpg'),
+  ]);
   await press('Search by photo');
   return { server, platform };
 };
@@ -114,8 +113,9 @@ test('cancelling the picker keeps the matches', async () => {
 
 test('Retry searches again without asking for the photo', async () => {
   const { server, platform } = await openPhotoSearch();
-  const restoreRoute = server.on(ROUTE, () => {
-    throw new HttpError(429, 'photo_search_busy');
+  const restoreRoute = failRequests(server, ROUTE, {
+    status: 429,
+    code: 'photo_search_busy',
   });
   await press('Take photo');
   expect(screen.getByText(/Photo search is busy/)).toBeVisible();
@@ -129,9 +129,7 @@ test('Retry searches again without asking for the photo', async () => {
 
 test('an unreadable photo asks for another instead of a retry', async () => {
   const { server } = await openPhotoSearch();
-  server.on(ROUTE, () => {
-    throw new HttpError(422, 'image_invalid');
-  });
+  failRequests(server, ROUTE, { status: 422, code: 'image_invalid' });
 
   await press('Gallery');
 

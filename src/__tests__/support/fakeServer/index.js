@@ -96,6 +96,9 @@ export const createFakeServer = (data = {}) => {
         request => request.route === removeParameterNames(route),
       ),
 
+    getRequestBodies: route =>
+      server.getRequests(route).map(request => request.body),
+
     async adapter(config) {
       const { route, values, successStatus } = matchRoute(
         config.method.toUpperCase(),

@@ -1,34 +1,25 @@
-import {
-  BUYER,
-  capture,
-  captureLoadStates,
-  expect,
-  goOffline,
-  setPermission,
-  signIn,
-  test,
-} from '../support';
-import { fillFields, openProfile, pressButton } from '../support/profile';
+import { openProfile } from '../pages/account';
+import { BUYER, LARGE_TEXT, capture, captureLoadStates, expect, fillFields, getButton, goOffline, openTab, setPermission, signIn, test } from '../support';
 
 const RING = { designNo: 'R-101', qty: 2 };
 
 test('profile and forms', async ({ buyerPage: page }) => {
   await openProfile(page);
-  await capture(page, 'profile', { hasLargeText: true });
+  await capture(page, 'profile', LARGE_TEXT);
   await page.getByRole('link', { name: 'Privacy' }).scrollIntoViewIfNeeded();
   await capture(page, 'profile-end');
-  await pressButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
   await capture(page, 'sign-out');
-  await pressButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
 
   await openProfile(page, 'Contact details');
   await capture(page, 'contact');
   await fillFields(page, { Phone: '12345' });
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText(/Enter a valid phone/)).toBeVisible();
   await capture(page, 'contact-invalid');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
 
   await openProfile(page, 'Password');
   await capture(page, 'password');
@@ -49,14 +40,14 @@ test('long names, blocked notifications and unsynced edits', async ({
   await signIn(page, BUYER);
   await openProfile(page, 'Your data');
   await expect(page.getByText('Identifiers')).toBeVisible();
-  await capture(page, 'your-data-long', { hasLargeText: true });
-  await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Cart' }).click();
+  await capture(page, 'your-data-long', LARGE_TEXT);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Cart');
   await goOffline(page);
-  await page.getByRole('button', { name: /^Increase/ }).click();
+  await getButton(page, /^Increase/).click();
   await openProfile(page);
-  await capture(page, 'profile-long-offline-denied', { hasLargeText: true });
-  await pressButton(page, 'Sign out');
+  await capture(page, 'profile-long-offline-denied', LARGE_TEXT);
+  await getButton(page, 'Sign out').click();
   await capture(page, 'sign-out-unsynced');
 });
 
@@ -66,7 +57,7 @@ test('admin', async ({ adminPage: page }) => {
   await openProfile(page, 'Signed-in devices');
   await expect(page.getByText('This device')).toBeVisible();
   await capture(page, 'devices-only-this');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await openProfile(page, 'Your data');
   await expect(page.getByText('Identifiers')).toBeVisible();
   await capture(page, 'admin-your-data');
@@ -80,8 +71,8 @@ test('devices', async ({ openPhone }) => {
     openProfile(page, 'Signed-in devices'),
   );
   await expect(page.getByText('Other devices', { exact: true })).toBeVisible();
-  await capture(page, 'devices', { hasLargeText: true });
-  await pressButton(page, 'Sign out Samsung SM-X216B');
+  await capture(page, 'devices', LARGE_TEXT);
+  await getButton(page, 'Sign out Samsung SM-X216B').click();
   await capture(page, 'devices-confirm');
 });
 
@@ -94,22 +85,22 @@ test('your data and deletion', async ({ buyerApi, openPhone }) => {
   await expect(page.getByText('Identifiers')).toBeVisible();
   await capture(page, 'your-data');
 
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Delete my account').click();
   await fillFields(page, { 'Your password': BUYER.password });
-  await capture(page, 'delete', { hasLargeText: true });
-  await pressButton(page, 'Delete account');
+  await capture(page, 'delete', LARGE_TEXT);
+  await getButton(page, 'Delete account').click();
   await capture(page, 'delete-confirm');
-  await pressButton(page, 'Keep my account');
+  await getButton(page, 'Keep my account').click();
 
   await buyerApi.placeOrder([RING]);
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await expect(page.getByText('What happens')).toHaveCount(0);
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Delete my account').click();
   await expect(page.getByText(/1 open order/)).toBeVisible();
   await capture(page, 'delete-open-order');
 
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await goOffline(page);
-  await pressButton(page, 'Download my data');
+  await getButton(page, 'Download my data').click();
   await capture(page, 'your-data-offline');
 });

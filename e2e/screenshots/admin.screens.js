@@ -1,26 +1,5 @@
-import {
-  fillBuyerForm,
-  generatePassword,
-  getButton,
-  IMPORT_HEADER,
-  NEW_BUYER,
-  openBuyer,
-  openBuyers,
-  pickCsvFile,
-} from '../adminPages';
-import {
-  ADMIN,
-  BUYER,
-  capture,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  OTHER_BUYER,
-  signIn,
-  stubRequests,
-  test,
-} from '../support';
+import { IMPORT_HEADER, NEW_BUYER, fillBuyerForm, generatePassword, openBuyer, pickCsvFile } from '../pages/admin';
+import { ADMIN, BUYER, LARGE_TEXT, OTHER_BUYER, capture, expect, failRequests, getButton, goOffline, holdRequests, openTab, signIn, stubRequests, test } from '../support';
 
 const LONG_NAME_BUYER = {
   businessName: 'Shree Venkateshwara Jewellers and Bullion Merchants Pvt. Ltd.',
@@ -38,7 +17,7 @@ test.describe('first day', () => {
 
   test('checklist and first buyer', async ({ adminPage: page }) => {
     await captureText(page, '0 of 4', 'hub-first-day');
-    await openBuyers(page);
+    await openTab(page, 'Buyers');
     await captureText(page, 'No buyers yet', 'buyers-empty');
     await getButton(page, 'Add your first buyer').click();
     await getButton(page, 'Add buyer').click();
@@ -48,14 +27,10 @@ test.describe('first day', () => {
     await capture(page, 'buyer-new');
     await fillBuyerForm(page, LONG_NAME_BUYER);
     await getButton(page, 'Add buyer').click();
-    await captureText(page, 'Buyer added', 'buyer-added', {
-      hasLargeText: true,
-    });
+    await captureText(page, 'Buyer added', 'buyer-added', LARGE_TEXT);
     await getButton(page, 'Done').click();
-    await page.getByRole('tab', { name: 'Hub' }).click();
-    await captureText(page, '1 of 4', 'hub-first-day-started', {
-      hasLargeText: true,
-    });
+    await openTab(page, 'Hub');
+    await captureText(page, '1 of 4', 'hub-first-day-started', LARGE_TEXT);
   });
 });
 
@@ -89,9 +64,7 @@ test('hub', async ({ adminPage: page, adminApi, openApi }) => {
     unpricedPurities: ['14K', '925'],
   });
   await page.reload();
-  await captureText(page, 'No rate is set', 'hub-large-values', {
-    hasLargeText: true,
-  });
+  await captureText(page, 'No rate is set', 'hub-large-values', LARGE_TEXT);
   await goOffline(page);
   await capture(page, 'hub-offline');
 });
@@ -107,13 +80,13 @@ test('buyer list', async ({ adminPage: page, adminApi }) => {
 
   const stopFailing = await failRequests(page, 'GET /buyers');
   const releaseRequests = await holdRequests(page, 'GET /buyers');
-  await openBuyers(page);
+  await openTab(page, 'Buyers');
   await capture(page, 'buyers-loading');
   await releaseRequests();
   await captureText(page, 'Retry', 'buyers-error');
   stopFailing();
   await getButton(page, 'Retry').click();
-  await captureText(page, BUYER.email, 'buyers', { hasLargeText: true });
+  await captureText(page, BUYER.email, 'buyers', LARGE_TEXT);
   await page.getByRole('searchbox').fill('nobody');
   await captureText(page, 'No buyers match', 'buyers-no-match');
   await getButton(page, 'Show all buyers').click();
@@ -130,7 +103,7 @@ test('buyer', async ({ adminPage: page }) => {
   await captureText(page, 'Retry', 'buyer-error');
   stopFailing();
   await getButton(page, 'Retry').click();
-  await captureText(page, 'See orders', 'buyer', { hasLargeText: true });
+  await captureText(page, 'See orders', 'buyer', LARGE_TEXT);
 
   await getButton(page, 'Set a temporary password').click();
   await generatePassword(page);
@@ -141,7 +114,7 @@ test('buyer', async ({ adminPage: page }) => {
 
   await getButton(page, 'Disable buyer').click();
   await capture(page, 'buyer-disable-dialog');
-  await getButton(page, /^Disable$/).click();
+  await getButton(page, 'Disable').click();
   await captureText(page, 'Enable buyer', 'buyer-disabled');
   await goOffline(page);
   await page.getByLabel('Contact person').fill('Asha R. Mehta');
@@ -150,10 +123,8 @@ test('buyer', async ({ adminPage: page }) => {
 });
 
 test('import', async ({ adminPage: page }) => {
-  await getButton(page, 'Import designs').click();
-  await captureText(page, 'Share the template', 'import', {
-    hasLargeText: true,
-  });
+  await getButton(page, /^Import designs/).click();
+  await captureText(page, 'Share the template', 'import', LARGE_TEXT);
 
   const releaseRequests = await holdRequests(page, 'POST /designs/import');
   await pickCsvFile(page, ['sku,title', '1,Ring']);
@@ -167,7 +138,7 @@ test('import', async ({ adminPage: page }) => {
     'R-202,Twist Band,"Bridal, Temple",Ring,22K,4.000,4.500,500',
     'R-203,,Bridal,Ring,22K,"1,250",4.000,500',
   ]);
-  await captureText(page, 'Row 2', 'import-errors', { hasLargeText: true });
+  await captureText(page, 'Row 2', 'import-errors', LARGE_TEXT);
 
   const lines = [
     `${IMPORT_HEADER},Karigar`,
@@ -179,9 +150,7 @@ test('import', async ({ adminPage: page }) => {
     lines,
     'Price list for the wedding season, final.csv',
   );
-  await captureText(page, 'No problems', 'import-ready', {
-    hasLargeText: true,
-  });
+  await captureText(page, 'No problems', 'import-ready', LARGE_TEXT);
   const stopFailing = await failRequests(page, 'POST /designs/import');
   await getButton(page, 'Import 2 designs').click();
   await captureText(page, 'Something went wrong', 'import-failed');
@@ -191,7 +160,7 @@ test('import', async ({ adminPage: page }) => {
 });
 
 test('import while offline', async ({ adminPage: page }) => {
-  await getButton(page, 'Import designs').click();
+  await getButton(page, /^Import designs/).click();
   await goOffline(page);
   await pickCsvFile(page, [IMPORT_HEADER]);
   await captureText(page, 'Retry', 'import-offline');

@@ -1,31 +1,8 @@
-import {
-  choosePhotos,
-  fillDesign,
-  fillFields,
-  followHubLink,
-  getField,
-  getSamplePhoto,
-  submitRate,
-} from '../adminCataloguePages';
-import { getButton, getDesign, openTab, typeSearch } from '../cataloguePages';
-import {
-  ADMIN,
-  capture,
-  captureLoadStates,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  setPermission,
-  signIn,
-  test,
-} from '../support';
+import { choosePhotos, fillDesign, followHubLink, submitRate } from '../pages/adminCatalogue';
+import { getDesign, typeSearch } from '../pages/catalogue';
+import { ADMIN, LARGE_TEXT, LONG_CATALOGUE_NAME, capture, captureLoadStates, expect, failRequests, fillFields, getButton, getField, getSampleImagePath, goOffline, holdRequests, openTab, setPermission, signIn, test, waitForText } from '../support';
 
-const LONG_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';
-const LARGE_TEXT = { hasLargeText: true };
 
-const waitForText = (page, text) =>
-  expect(page.getByText(text).last()).toBeVisible();
 
 const scrollToTop = locator =>
   locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
@@ -34,13 +11,13 @@ test('Designs', async ({ adminApi, adminPage: page }) => {
   const [first, second] = (await adminApi.get('/designs')).items;
   await adminApi.patch(`/designs/${first.id}`, { imageUrls: [] });
   await adminApi.patch(`/designs/${second.id}`, {
-    name: LONG_NAME,
+    name: LONG_CATALOGUE_NAME,
     active: false,
   });
   await captureLoadStates(page, 'designs', 'GET /designs', () =>
     openTab(page, 'Designs'),
   );
-  await waitForText(page, LONG_NAME);
+  await waitForText(page, LONG_CATALOGUE_NAME);
   await capture(page, 'designs', LARGE_TEXT);
 
   await typeSearch(page, 'zzzz');
@@ -92,11 +69,11 @@ test('New design', async ({ adminPage: page }) => {
   await getButton(page, 'Take a photo').click();
   await capture(page, 'new-design-camera-denied');
 
-  await choosePhotos(page, ['R-101_1.jpg', 'R-101_2.jpg'].map(getSamplePhoto));
+  await choosePhotos(page, ['R-101_1.jpg', 'R-101_2.jpg'].map(getSampleImagePath));
   await expect(getButton(page, 'Photo 2')).toBeVisible();
   await failRequests(page, 'POST /media');
   const releaseUploads = await holdRequests(page, 'POST /media');
-  await choosePhotos(page, ['B-201_1.jpg', 'B-202_1.jpg'].map(getSamplePhoto));
+  await choosePhotos(page, ['B-201_1.jpg', 'B-202_1.jpg'].map(getSampleImagePath));
   await capture(page, 'new-design-uploading');
   await releaseUploads();
   await waitForText(page, /^2 photos not uploaded/);
@@ -104,15 +81,15 @@ test('New design', async ({ adminPage: page }) => {
 });
 
 test('Collections', async ({ adminApi, adminPage: page }) => {
-  await adminApi.post('/collections', { name: LONG_NAME, active: false });
+  await adminApi.post('/collections', { name: LONG_CATALOGUE_NAME, active: false });
   await captureLoadStates(page, 'collections', 'GET /collections', () =>
     followHubLink(page, 'Collections'),
   );
-  await waitForText(page, LONG_NAME);
+  await waitForText(page, LONG_CATALOGUE_NAME);
   await capture(page, 'collections', LARGE_TEXT);
 
   await getButton(page, 'Rearrange collections').click();
-  await getButton(page, `Move ${LONG_NAME} up`).click();
+  await getButton(page, `Move ${LONG_CATALOGUE_NAME} up`).click();
   await capture(page, 'collections-reorder');
   await getButton(page, 'Cancel').click();
 

@@ -1,18 +1,6 @@
-import { getButton, openCart, openReview } from '../cartPages';
-import {
-  BUYER,
-  capture,
-  dropResponses,
-  expect,
-  failRequests,
-  goOffline,
-  goOnline,
-  holdRequests,
-  signIn,
-  test,
-} from '../support';
+import { openCart, openReview } from '../pages/cart';
+import { BUYER, LARGE_TEXT, capture, dropResponses, expect, failRequests, getButton, goOffline, goOnline, holdRequests, signIn, test } from '../support';
 
-const LARGE_TEXT = { hasLargeText: true };
 const LINES = [
   ...[
     ['12', 2],
@@ -27,10 +15,6 @@ const LINES = [
   { designNo: 'E-301', qty: 2 },
 ];
 
-const updateDesign = async (adminApi, designNo, changes) => {
-  const { id } = await adminApi.getDesign(designNo);
-  await adminApi.patch(`/designs/${id}`, changes);
-};
 
 const openFilledCart = async ({ buyerApi, openPhone }, lines = LINES) => {
   await buyerApi.addToCart(lines);
@@ -67,7 +51,7 @@ test('adding from Home', async ({ buyerPage: page }) => {
   await getButton(page, 'Close').click();
   await capture(page, '07-sheet-discard');
   await getButton(page, 'Keep editing').click();
-  await page.getByRole('button', { name: /^Add 999 pieces/ }).click();
+  await getButton(page, /^Add 999 pieces/).click();
   await capture(page, '08-added');
 });
 
@@ -76,7 +60,7 @@ test('long names and large amounts', async ({
   adminApi,
   openPhone,
 }) => {
-  await updateDesign(adminApi, 'R-101', {
+  await adminApi.updateDesign('R-101', {
     name: 'Maharani Heritage Hand-Engraved Court Band with Milgrain Rim',
     sizes: ['Extra large 22', '14'],
   });
@@ -123,8 +107,8 @@ test('unavailable lines and offline edits', async ({
   await getButton(page, 'Increase R-106 size 12').click();
   await getButton(page, 'Place order').click();
   await capture(page, '14-cart-offline');
-  await updateDesign(adminApi, 'E-301', { active: false });
-  await updateDesign(adminApi, 'R-106', { sizes: ['14', '16'] });
+  await adminApi.updateDesign('E-301', { active: false });
+  await adminApi.updateDesign('R-106', { sizes: ['14', '16'] });
   await goOnline(page);
   await expect(getButton(page, 'Remove them')).toBeVisible();
   await capture(page, '15-cart-unavailable');
@@ -160,7 +144,7 @@ test('a reorder with a missing design', async ({
   openPhone,
 }) => {
   await buyerApi.placeOrder(LINES);
-  await updateDesign(adminApi, 'E-301', { active: false });
+  await adminApi.updateDesign('E-301', { active: false });
   const page = await openPhone(BUYER);
   await getButton(page, 'Reorder KL-00001 into cart').waitFor();
   await capture(page, '20-latest-order');

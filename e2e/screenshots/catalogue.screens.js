@@ -1,30 +1,7 @@
-import {
-  chooseOption,
-  getButton,
-  getDesign,
-  openCollection,
-  openSearch,
-  openTab,
-  restartApp,
-  typeSearch,
-} from '../cataloguePages';
-import {
-  BUYER,
-  capture,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  signIn,
-  stubRequests,
-  test,
-} from '../support';
+import { chooseOption, getDesign, openCollection, openSearch, typeSearch } from '../pages/catalogue';
+import { BUYER, LARGE_TEXT, LONG_CATALOGUE_NAME, capture, expect, failRequests, getButton, goOffline, holdRequests, openTab, restartApp, signIn, stubRequests, test, waitForText } from '../support';
 
-const LONG_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';
-const LARGE_TEXT = { hasLargeText: true };
 
-const waitForText = (page, text) =>
-  expect(page.getByText(text).last()).toBeVisible();
 
 const openDesign = async (page, designNo) => {
   await openSearch(page);
@@ -33,10 +10,6 @@ const openDesign = async (page, designNo) => {
   await waitForText(page, 'Gross weight');
 };
 
-const updateDesign = async (adminApi, designNo, changes) => {
-  const { id } = await adminApi.getDesign(designNo);
-  await adminApi.patch(`/designs/${id}`, changes);
-};
 
 test('Home', async ({ buyerApi, openPhone }) => {
   await buyerApi.placeOrder([{ designNo: 'R-106', qty: 2 }]);
@@ -78,7 +51,7 @@ test('Home without data', async ({ page }) => {
 });
 
 test('Collection', async ({ adminApi, buyerApi, openPhone }) => {
-  await updateDesign(adminApi, 'N-501', { name: LONG_NAME });
+  await adminApi.updateDesign('N-501', { name: LONG_CATALOGUE_NAME });
   await buyerApi.addToCart([{ designNo: 'N-501', qty: 12 }]);
   await buyerApi.addToWishlist(['N-501']);
   const page = await openPhone(BUYER);
@@ -162,8 +135,8 @@ test('Design detail at its limits', async ({
   buyerApi,
   openPhone,
 }) => {
-  await updateDesign(adminApi, 'B-203', {
-    name: LONG_NAME,
+  await adminApi.updateDesign('B-203', {
+    name: LONG_CATALOGUE_NAME,
     grossWeight: 4100,
     netWeight: 3996,
     imageUrls: [],
@@ -179,14 +152,14 @@ test('Design detail at its limits', async ({
   await getButton(page, 'Back').click();
   await typeSearch(page, 'R-101');
   await expect(getDesign(page, 'R-101')).toBeVisible();
-  await updateDesign(adminApi, 'R-101', { active: false });
+  await adminApi.updateDesign('R-101', { active: false });
   await getDesign(page, 'R-101').click();
   await waitForText(page, 'No longer available');
   await capture(page, 'design-unavailable');
 });
 
 test('Search', async ({ adminApi, buyerPage: page }) => {
-  await updateDesign(adminApi, 'N-501', { name: LONG_NAME });
+  await adminApi.updateDesign('N-501', { name: LONG_CATALOGUE_NAME });
   await openSearch(page);
   await capture(page, 'search-start');
 
@@ -244,7 +217,7 @@ test('Wishlist', async ({ adminApi, buyerApi, openPhone }) => {
   for (const designNo of ['R-106', 'B-203', 'E-301', 'N-501', 'P-402']) {
     await buyerApi.addToWishlist([designNo]);
   }
-  await updateDesign(adminApi, 'N-501', { name: LONG_NAME, active: false });
+  await adminApi.updateDesign('N-501', { name: LONG_CATALOGUE_NAME, active: false });
   const page = await openPhone(BUYER);
   await openTab(page, 'Wishlist');
   await waitForText(page, '5 designs');

@@ -1,8 +1,8 @@
-import { capture, expect, test } from '../support';
+import { LARGE_TEXT, capture, expect, getButton, test } from '../support';
 
 test('unreadable keychain', async ({ page }) => {
   await page.evaluate(() => localStorage.setItem('keychain.tokens', '{'));
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await capture(page, 'launch-error', { hasLargeText: true });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'launch-error', LARGE_TEXT);
 });

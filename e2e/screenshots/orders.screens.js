@@ -1,25 +1,5 @@
-import { getButton, openTab } from '../cataloguePages';
-import {
-  getOrderCard,
-  openNotifications,
-  openOrder,
-  openOrdersTab,
-  setStatus,
-  submitStatusSheet,
-} from '../orderPages';
-import {
-  ADMIN,
-  BUYER,
-  capture,
-  captureLoadStates,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  OTHER_BUYER,
-  signIn,
-  test,
-} from '../support';
+import { getOrderCard, openNotifications, openOrder, setStatus, submitStatusSheet } from '../pages/orders';
+import { ADMIN, BUYER, LARGE_TEXT, OTHER_BUYER, capture, captureLoadStates, expect, failRequests, getButton, goOffline, holdRequests, openTab, signIn, test } from '../support';
 
 const LONG_NAME =
   'Shree Lakshmi Narayan Gold and Diamond Jewellers Private Ltd';
@@ -60,20 +40,20 @@ const scrollToEnd = page =>
 test("a buyer's orders", async ({ buyerApi, adminApi, openPhone }) => {
   const order = await placeOrders(buyerApi, adminApi);
   const page = await openPhone(BUYER);
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await expect(getOrderCard(page, order.orderNo)).toBeVisible();
-  await capture(page, 'list', { hasLargeText: true });
+  await capture(page, 'list', LARGE_TEXT);
 
   await getOrderCard(page, 'KL-00004').click();
   await expect(page.getByText('Casting done')).toBeVisible();
-  await capture(page, 'detail', { hasLargeText: true });
+  await capture(page, 'detail', LARGE_TEXT);
   await getButton(page, 'Back').click();
 
   await getOrderCard(page, order.orderNo).click();
   await expect(getButton(page, 'Cancel order')).toBeVisible();
   await capture(page, 'detail-placed');
   await scrollToEnd(page);
-  await capture(page, 'detail-end', { hasLargeText: true });
+  await capture(page, 'detail-end', LARGE_TEXT);
 
   await getButton(page, 'Cancel order').click();
   await capture(page, 'cancel-sheet');
@@ -95,7 +75,7 @@ test("a buyer's orders", async ({ buyerApi, adminApi, openPhone }) => {
   await capture(page, 'list-offline');
 
   await openNotifications(page);
-  await capture(page, 'notifications-offline', { hasLargeText: true });
+  await capture(page, 'notifications-offline', LARGE_TEXT);
 });
 
 test("an admin's orders", async ({ openApi, adminApi, openPhone }) => {
@@ -103,9 +83,9 @@ test("an admin's orders", async ({ openApi, adminApi, openPhone }) => {
   await buyerApi.patch('/me', { businessName: LONG_NAME });
   const order = await placeOrders(buyerApi, adminApi);
   const page = await openPhone(ADMIN);
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await expect(getOrderCard(page, order.orderNo)).toBeVisible();
-  await capture(page, 'admin-list', { hasLargeText: true });
+  await capture(page, 'admin-list', LARGE_TEXT);
 
   await page.getByRole('searchbox').fill('Nobody');
   await expect(page.getByText('No orders match')).toBeVisible();
@@ -118,7 +98,7 @@ test("an admin's orders", async ({ openApi, adminApi, openPhone }) => {
   await expect(getOrderCard(page, 'KL-00003')).toBeVisible();
   await capture(page, 'buyer-orders');
   await page.reload();
-  await page.getByRole('button', { name: /To dispatch/ }).click();
+  await getButton(page, /To dispatch/).click();
   await expect(getOrderCard(page, 'KL-00004')).toBeVisible();
   await capture(page, 'admin-list-from-hub');
 
@@ -127,7 +107,7 @@ test("an admin's orders", async ({ openApi, adminApi, openPhone }) => {
   await capture(page, 'admin-notifications');
   await page.getByText(`${order.orderNo} has been placed`).click();
   await expect(getButton(page, 'Call')).toBeVisible();
-  await capture(page, 'admin-detail', { hasLargeText: true });
+  await capture(page, 'admin-detail', LARGE_TEXT);
 
   await getButton(page, 'Confirm order').click();
   await capture(page, 'admin-step-sheet');
@@ -148,7 +128,7 @@ test("an admin's orders", async ({ openApi, adminApi, openPhone }) => {
 });
 
 test('empty states', async ({ buyerPage: page, adminPage }) => {
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await expect(page.getByText('No orders yet')).toBeVisible();
   await capture(page, 'list-empty');
   await page.getByRole('radio', { name: 'Confirmed' }).click();
@@ -158,7 +138,7 @@ test('empty states', async ({ buyerPage: page, adminPage }) => {
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await capture(page, 'notifications-empty');
 
-  await openOrdersTab(adminPage);
+  await openTab(adminPage, 'Orders');
   await expect(adminPage.getByText('No orders yet')).toBeVisible();
   await capture(adminPage, 'admin-list-empty');
 });
@@ -176,7 +156,7 @@ test('loading and error states', async ({ buyerApi, page }) => {
   );
   await getButton(page, 'Back').click();
   await captureLoadStates(page, 'list', 'GET /orders', () =>
-    openOrdersTab(page),
+    openTab(page, 'Orders'),
   );
   await captureLoadStates(page, 'detail', 'GET /orders/*', () =>
     openOrder(page, orderNo),

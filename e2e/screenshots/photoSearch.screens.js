@@ -1,34 +1,15 @@
-import { getButton } from '../cataloguePages';
-import {
-  choosePhoto,
-  createPhotoOfPrint,
-  createUnrelatedPhoto,
-  getSampleImagePath,
-  indexDesigns,
-  openPhotoSearch,
-} from '../photoSearchPages';
-import {
-  capture,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  setPermission,
-  test,
-} from '../support';
+import { choosePhoto, createPhotoOfPrint, createUnrelatedPhoto, indexDesigns, openPhotoSearch } from '../pages/photoSearch';
+import { LARGE_TEXT, LONG_CATALOGUE_NAME, capture, failRequests, getButton, getSampleImagePath, goOffline, holdRequests, setPermission, test, waitForText } from '../support';
 
 const ENDPOINT = 'POST /search/photo';
-const LARGE_TEXT = { hasLargeText: true };
-const LONG_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';
 
 const captureWithText = async (page, text, name, options) => {
-  await expect(page.getByText(text).last()).toBeVisible();
+  await waitForText(page, text);
   await capture(page, name, options);
 };
 
 test('Photo search', async ({ browser, server, adminApi, buyerPage: page }) => {
-  const { id } = await adminApi.getDesign('E-301');
-  await adminApi.patch(`/designs/${id}`, { name: LONG_NAME });
+  await adminApi.updateDesign('E-301', { name: LONG_CATALOGUE_NAME });
   await indexDesigns(server, [
     'R-106',
     'R-102',

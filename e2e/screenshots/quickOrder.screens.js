@@ -1,14 +1,5 @@
-import { getButton } from '../cataloguePages';
-import { getAddButton, getListField } from '../quickOrderPages';
-import {
-  capture,
-  expect,
-  failRequests,
-  goOffline,
-  holdRequests,
-  scanCode,
-  test,
-} from '../support';
+import { getAddButton, getListField } from '../pages/quickOrder';
+import { LARGE_TEXT, capture, expect, failRequests, getButton, goOffline, holdRequests, scanCode, test } from '../support';
 
 const LIST = 'r-101 size 14 x 6\nE301 2 pcs\nB-203 x 4\nR-190 x 2';
 const AMBIGUOUS_LIST = [
@@ -29,9 +20,7 @@ test.beforeEach(({ buyerPage }) => getButton(buyerPage, 'Quick order').click());
 
 test('lists', async ({ buyerPage: page }) => {
   await capture(page, 'empty');
-  await captureList(page, LIST, 'Choose a size', 'filled', {
-    hasLargeText: true,
-  });
+  await captureList(page, LIST, 'Choose a size', 'filled', LARGE_TEXT);
   await getButton(page, /^R-190/).click();
   await capture(page, 'edit-line');
   await getButton(page, 'Close').click();
@@ -45,7 +34,7 @@ test('lists', async ({ buyerPage: page }) => {
     ),
     'Listed twice',
     'repeats',
-    { hasLargeText: true },
+    LARGE_TEXT,
   );
 });
 
@@ -65,7 +54,7 @@ test('scanning tags', async ({ buyerPage: page }) => {
   await scanCode(page, 'R-106');
   await capture(page, 'scan-size');
   await getButton(page, 'Size 14').click();
-  await capture(page, 'scan-total', { hasLargeText: true });
+  await capture(page, 'scan-total', LARGE_TEXT);
   await scanCode(page, 'R-190');
   await capture(page, 'scan-unknown');
 });

@@ -1,15 +1,6 @@
-import { getButton, openTab } from '../cataloguePages';
-import { editQuotation, openPhoneWithCart } from '../quickOrderPages';
-import {
-  capture,
-  expect,
-  failNextCall,
-  failRequests,
-  goOffline,
-  holdRequests,
-  readShareSheet,
-  test,
-} from '../support';
+import { openPhoneWithCart } from '../pages/cart';
+import { editQuotation } from '../pages/quotation';
+import { LARGE_TEXT, capture, expect, failNextCall, failRequests, getButton, goOffline, holdRequests, openTab, readShareSheet, test } from '../support';
 
 const LINES = [
   { designNo: 'R-101', qty: 999 },
@@ -42,13 +33,13 @@ test('preview and recent quotations', async ({ buyerApi, openPhone }) => {
   await page.getByRole('textbox', { name: 'Markup' }).fill('12.5');
   await capture(page, 'details');
   await getButton(page, 'Update quotation').click();
-  await capturePreview(page, 'marked-up', { hasLargeText: true });
+  await capturePreview(page, 'marked-up', LARGE_TEXT);
   await failNextCall(page, 'files.saveFile');
   await getButton(page, 'Save').click();
   await capture(page, 'save-failed');
 
   await getButton(page, 'Recent quotations').click();
-  await capture(page, 'recent', { hasLargeText: true });
+  await capture(page, 'recent', LARGE_TEXT);
   await goOffline(page);
   await getButton(page, /^Q-/).first().click();
   await capturePreview(page, 'saved-offline');
@@ -71,8 +62,7 @@ test('states', async ({ buyerApi, adminApi, openPhone }) => {
   await expect(page.getByText('Could not load this')).toBeVisible();
   await capture(page, 'error');
   restoreRequests();
-  const design = await adminApi.getDesign('E-301');
-  await adminApi.patch(`/designs/${design.id}`, { active: false });
+  await adminApi.updateDesign('E-301', { active: false });
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Some lines cannot be quoted')).toBeVisible();
   await capture(page, 'unavailable-lines');

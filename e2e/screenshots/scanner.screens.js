@@ -1,18 +1,9 @@
-import { getButton } from '../cataloguePages';
-import { openScanner } from '../quickOrderPages';
-import {
-  capture,
-  failScanner,
-  goOffline,
-  holdRequests,
-  scanCode,
-  setPermission,
-  test,
-} from '../support';
+import { openScanner } from '../pages/quickOrder';
+import { LARGE_TEXT, capture, failScanner, getButton, goOffline, holdRequests, scanCode, setPermission, test } from '../support';
 
 test('scanner', async ({ buyerPage: page }) => {
   await openScanner(page);
-  await capture(page, 'viewfinder', { hasLargeText: true });
+  await capture(page, 'viewfinder', LARGE_TEXT);
   await getButton(page, 'Turn torch on').click();
   const releaseRequests = await holdRequests(page, 'POST /designs/lookup');
   await scanCode(page, 'R-190');

@@ -1,7 +1,7 @@
-import { openCart } from '../cartPages';
-import { getButton, getDesign, openTab } from '../cataloguePages';
-import { openOrder } from '../orderPages';
-import { BUYER, capture, expect, test } from '../support';
+import { openCart } from '../pages/cart';
+import { getDesign } from '../pages/catalogue';
+import { openOrder } from '../pages/orders';
+import { BUYER, capture, expect, getButton, openTab, test } from '../support';
 
 const LINES = [
   { designNo: 'R-106', qty: 2 },

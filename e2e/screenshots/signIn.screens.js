@@ -1,18 +1,10 @@
-import {
-  BUYER,
-  capture,
-  expect,
-  goOffline,
-  holdRequests,
-  submitSignIn,
-  test,
-} from '../support';
-import { fillFields, fillNewPassword, pressButton } from '../support/profile';
+import { fillNewPassword } from '../pages/account';
+import { BUYER, LARGE_TEXT, capture, expect, fillFields, getButton, goOffline, holdRequests, submitSignIn, test } from '../support';
 
 test('sign-in', async ({ page }) => {
   await expect(page.getByText('Trade ordering')).toBeVisible();
-  await capture(page, 'sign-in', { hasLargeText: true });
-  await pressButton(page, 'Sign in');
+  await capture(page, 'sign-in', LARGE_TEXT);
+  await getButton(page, 'Sign in').click();
   await capture(page, 'sign-in-invalid');
 
   const releaseLogin = await holdRequests(page, 'POST /auth/login');
@@ -23,7 +15,7 @@ test('sign-in', async ({ page }) => {
   await capture(page, 'sign-in-refused');
 
   await goOffline(page);
-  await pressButton(page, 'Sign in');
+  await getButton(page, 'Sign in').click();
   await capture(page, 'sign-in-offline');
 });
 
@@ -36,29 +28,29 @@ test('temporary password and disabled account', async ({
   await adminApi.patch(buyerPath, { temporaryPassword: BUYER.password });
   await submitSignIn(page, BUYER);
   await expect(page.getByText('Choose your password')).toBeVisible();
-  await capture(page, 'first-password', { hasLargeText: true });
+  await capture(page, 'first-password', LARGE_TEXT);
 
   await adminApi.patch(buyerPath, { active: false });
   await fillNewPassword(page, 'a password of my own');
-  await pressButton(page, 'Save and continue');
+  await getButton(page, 'Save and continue').click();
   await expect(page.getByText('Account disabled')).toBeVisible();
   await capture(page, 'sign-in-disabled');
 });
 
 test('forgotten password and the web pages', async ({ page, server }) => {
   await fillFields(page, { 'Account ID (e-mail)': BUYER.email });
-  await pressButton(page, 'Forgot password');
+  await getButton(page, 'Forgot password').click();
   await capture(page, 'forgot');
-  await pressButton(page, 'Send reset link');
+  await getButton(page, 'Send reset link').click();
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await capture(page, 'forgot-sent');
 
   await page.goto((await server.waitForMail(BUYER.email)).link);
   await fillNewPassword(page, 'short');
-  await pressButton(page, 'Save password');
+  await getButton(page, 'Save password').click();
   await capture(page, 'reset-page');
   await fillNewPassword(page, 'a password of my own');
-  await pressButton(page, 'Save password');
+  await getButton(page, 'Save password').click();
   await expect(page.getByText('Password saved')).toBeVisible();
   await capture(page, 'reset-page-saved');
   await page.goto(`${server.url}/reset-password`);

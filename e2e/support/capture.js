@@ -5,6 +5,9 @@ import { ROOT_DIRECTORY } from '../../scripts/paths';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
+/** The options of `capture` that add a phone with large text. */
+export const LARGE_TEXT = { hasLargeText: true };
+
 const SMALL_PHONE = { width: 360, height: 640, textScale: 100 };
 const STANDARD_PHONE = { width: 390, height: 844, textScale: 100 };
 const LARGE_TEXT_PHONE = { width: 430, height: 932, textScale: 130 };

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** A string `name` matches the whole accessible name. */
 export const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
@@ -15,3 +17,6 @@ export const fillFields = async (page, valuesByLabel) => {
       .fill(value);
   }
 };
+
+export const waitForText = (page, text) =>
+  expect(page.getByText(text).last()).toBeVisible();

@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { capture } from './capture';
+export { LARGE_TEXT, capture } from './capture';
 export { captureLoadStates } from './captureLoadStates';
 export * from './controls';
 export * from './device';

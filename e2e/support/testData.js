@@ -35,3 +35,6 @@ export const listCatalogueLines = async (api, lineCount) => {
     .slice(0, lineCount)
     .map((line, index) => ({ ...line, qty: index + 1 }));
 };
+
+/** A name for a design or a collection that needs several lines. */
+export const LONG_CATALOGUE_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';

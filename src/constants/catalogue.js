@@ -16,6 +16,8 @@ export const MAKING_TYPE_LABELS = {
   perPiece: 'Per piece',
 };
 
+export const MAKING_CHARGE_UNITS = { perGram: 'per g', perPiece: 'per piece' };
+
 export const SORT_LABELS = {
   newest: 'Newest',
   weightAsc: 'Lightest first',

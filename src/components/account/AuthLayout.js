@@ -8,7 +8,7 @@ import Screen from '../layout/Screen';
 
 /**
  * The artwork above a white sheet. The artwork takes the height that the sheet
- * leaves, and gives way to the keyboard.
+ * leaves, and is hidden while the keyboard is open.
  */
 const AuthLayout = ({ title, children }) => {
   const insets = useSafeAreaInsets();

@@ -1,39 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { useApiForm } from '../../hooks/useApiForm';
 import { buyerSchema } from '../../features/buyers/buyerForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useUpdateBuyerMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import { FormFooter, SectionHeader, useToast } from '../common';
+import { FormFooter, SectionHeader } from '../common';
 import Screen from '../layout/Screen';
 import BuyerActions from './BuyerActions';
 import BuyerFields from './BuyerFields';
 
 /** The screen of a stored `buyer`: their account's actions and their details. */
 const EditBuyerForm = ({ buyer }) => {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const [updateBuyer] = useUpdateBuyerMutation();
   const [defaultValues] = useState(() =>
     pick(buyer, Object.keys(buyerSchema.fields)),
   );
-  const form = useApiForm({
+  const form = useEditForm({
     schema: buyerSchema,
     defaultValues,
-    onSubmit: async values => {
+    onSave: async values => {
       // The buyer may be editing the other fields on their own phone.
       const body = pickChanges(values, defaultValues);
       await updateBuyer({ buyerId: buyer.id, body }).unwrap();
-      releaseGuard();
-      navigation.goBack();
-      showToast({ message: 'Buyer saved' });
+      return 'Buyer saved';
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

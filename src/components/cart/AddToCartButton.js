@@ -9,7 +9,7 @@ import { formatCount } from '../../utils/format';
 import { Icon, Text, Touchable } from '../common';
 
 /** The "+" of a tile or row. It shows the pieces that the cart holds. */
-const AddToCartButton = ({ design, onPress, style }) => {
+const AddToCartButton = ({ design, onPress }) => {
   const openCartSheet = useCartSheet();
   const pieceCount = useSelector(state =>
     selectDesignPieceCount(state, design.id),
@@ -26,7 +26,7 @@ const AddToCartButton = ({ design, onPress, style }) => {
         onPress?.();
         openCartSheet(design);
       }}
-      style={[styles.target, style]}
+      style={styles.target}
     >
       <View style={[styles.disc, isInCart && styles.pill]}>
         <Icon

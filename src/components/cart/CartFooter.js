@@ -17,7 +17,7 @@ import { Button, useConfirm, useToast } from '../common';
 import InvalidLinesNotice from './InvalidLinesNotice';
 import TotalsSummary from './TotalsSummary';
 
-/** The live totals and the two ways on from the cart. */
+/** The live totals and the Download quotation and Place order buttons. */
 const CartFooter = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -4,18 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { colors, sizes, spacing } from '../../constants';
-import { LINE_ERROR_MESSAGES } from '../../features/cart/cartRules';
+import { LINE_ERROR_MESSAGES, getLineName } from '../../features/cart/cartRules';
 import { selectCartLinesByKey } from '../../features/cart/cartSelectors';
 import { setCartLines } from '../../features/cart/cartThunks';
 import { useRemoveLines } from '../../features/cart/useRemoveLines';
 import { calculateLineWeight } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
-import {
-  formatCount,
-  formatLineName,
-  formatSize,
-  formatWeight,
-} from '../../utils/format';
+import { formatCount, formatSize, formatWeight } from '../../utils/format';
 import { Button, Icon, Text } from '../common';
 import QuantityStepper from './QuantityStepper';
 
@@ -81,10 +76,7 @@ const CartLineRow = ({ lineKey }) => {
   if (!line) {
     return null;
   }
-  const name = formatLineName({
-    designNo: line.design.designNo,
-    size: line.size,
-  });
+  const name = getLineName(line);
   const removeLine = () => removeLines([line], name);
   const isUnavailable = line.errorCode && line.errorCode !== 'rate_missing';
   const Line = isUnavailable ? UnavailableLine : EditableLine;

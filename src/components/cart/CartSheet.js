@@ -2,33 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants';
-import {
-  LINE_ERROR_MESSAGES,
-  MAX_REMARK_LENGTH,
-} from '../../features/cart/cartRules';
+import { LINE_ERROR_MESSAGES, MAX_REMARK_LENGTH, getLineName } from '../../features/cart/cartRules';
 import { useCartDraft } from '../../features/cart/useCartDraft';
 import { useRemoveLines } from '../../features/cart/useRemoveLines';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { calculateLineWeight } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
+import { DISCARD_DIALOG } from '../../hooks/useDiscardGuard';
 import { navigateToTab } from '../../navigation/navigateToTab';
-import {
-  formatCount,
-  formatLineName,
-  formatSize,
-  formatWeight,
-} from '../../utils/format';
+import { formatCount, formatSize, formatWeight } from '../../utils/format';
 import DesignSummary from '../catalogue/DesignSummary';
-import {
-  BottomSheet,
-  Button,
-  Divider,
-  InlineMessage,
-  Text,
-  TextField,
-  useConfirm,
-  useToast,
-} from '../common';
+import { BottomSheet, Button, Divider, InlineMessage, Text, TextField, useConfirm, useToast } from '../common';
 import QuantityStepper from './QuantityStepper';
 import WeightStats from './WeightStats';
 
@@ -47,10 +31,7 @@ const SizeRow = ({ line, onChange }) => (
           formatWeight(calculateLineWeight(line.qty, line.netWeight)))}
     </Text>
     <QuantityStepper
-      label={formatLineName({
-        designNo: line.design.designNo,
-        size: line.size,
-      })}
+      label={getLineName(line)}
       qty={line.qty}
       disabled={Boolean(line.errorCode)}
       onChange={onChange}
@@ -93,11 +74,8 @@ const CartSheet = ({ design, isVisible, onClose }) => {
     const shouldClose =
       !draft.isDirty ||
       (await confirm({
-        title: 'Discard your changes?',
+        ...DISCARD_DIALOG,
         message: `Your changes to ${design.designNo} are not in the cart yet.`,
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
       }));
     if (shouldClose) {
       onClose();

@@ -5,7 +5,7 @@ import { formatCount } from '../../utils/format';
 import { InlineMessage } from '../common';
 
 /** Counts the lines that block the order, and removes them in one tap. */
-const InvalidLinesNotice = ({ onRemoved, style }) => {
+const InvalidLinesNotice = ({ onRemoved }) => {
   const invalidLines = useSelector(selectInvalidLines);
   const removeLines = useRemoveLines();
   if (invalidLines.length === 0) {
@@ -20,7 +20,6 @@ const InvalidLinesNotice = ({ onRemoved, style }) => {
         removeLines(invalidLines, lineCount);
         onRemoved?.();
       }}
-      style={style}
     />
   );
 };

@@ -10,7 +10,7 @@ import ReorderButton from './ReorderButton';
 const LATEST_ORDER_ARG = { limit: 1 };
 
 /** The buyer's latest order with Reorder; nothing before the first order. */
-const LatestOrderCard = ({ style }) => {
+const LatestOrderCard = () => {
   const navigation = useNavigation();
   const { data } = useCachedQuery(api.endpoints.listOrders, LATEST_ORDER_ARG, {
     isPinned: true,
@@ -20,7 +20,7 @@ const LatestOrderCard = ({ style }) => {
     return null;
   }
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <Touchable
         onPress={() =>
           navigation.navigate('OrderDetail', { orderId: order.id })

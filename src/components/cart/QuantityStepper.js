@@ -11,8 +11,8 @@ const WHOLE_NUMBER = /^\d*$/;
 
 /**
  * Steps or types a quantity. `label` names the line for screen readers. With
- * `onRemove` the quantity stays at 1 or more, and a removal takes the place of
- * the last step down.
+ * `onRemove` the quantity stays at 1 or more, and at 1 the minus button
+ * becomes a remove button.
  */
 const QuantityStepper = ({ label, qty, onChange, onRemove, disabled }) => {
   // Text that is not a quantity yet, such as an emptied field.

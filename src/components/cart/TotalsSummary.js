@@ -6,10 +6,7 @@ import { Text } from '../common';
 import WeightStats from './WeightStats';
 
 /** The pieces, weights and estimated amount of a cart or an order. */
-const TotalsSummary = ({
-  totals,
-  caption = 'Metal and making, before\u00a0tax',
-}) => {
+const TotalsSummary = ({ totals }) => {
   const formatAmount = useAmountFormatter(totals.currency);
   // Above a keyboard, a small phone has no room for both rows and the content.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -19,7 +16,7 @@ const TotalsSummary = ({
       <View accessible style={styles.amountRow}>
         <View style={styles.label}>
           <Text variant="smallMedium">Estimated amount</Text>
-          <Text variant="footnote">{caption}</Text>
+          <Text variant="footnote">Metal and making, before&nbsp;tax</Text>
         </View>
         <Text variant="amount" testID="total-amount">
           {formatAmount(totals.totalAmount)}

@@ -1,12 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  CATEGORY_LABELS,
-  colors,
-  radii,
-  sizes,
-  spacing,
-} from '../../constants';
+import { CATEGORY_LABELS, MAKING_CHARGE_UNITS, colors, radii, sizes, spacing } from '../../constants';
 import { selectRates } from '../../features/cart/cartSelectors';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { findRatePerGram } from '../../features/pricing/pricing';
@@ -14,7 +8,6 @@ import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { formatWeight } from '../../utils/format';
 import { DetailRow, StatRow, Text } from '../common';
 
-const MAKING_UNITS = { perGram: 'per g', perPiece: 'per piece' };
 const STONE_SEPARATOR = /\s*;\s*/g;
 
 /** A design's name, weights, stones, sizes and, outside showroom mode, its rates. */
@@ -55,7 +48,7 @@ const DesignFacts = ({ design }) => {
           />
           <DetailRow
             label="Making"
-            value={`${formatAmount(design.makingCharge)} ${MAKING_UNITS[design.makingType]}`}
+            value={`${formatAmount(design.makingCharge)} ${MAKING_CHARGE_UNITS[design.makingType]}`}
           />
           <Text variant="footnote" style={styles.note}>
             The estimate is for metal and making, before tax. The final invoice

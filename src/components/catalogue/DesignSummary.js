@@ -3,24 +3,16 @@ import { spacing } from '../../constants';
 import { formatWeight } from '../../utils/format';
 import { Text, Thumbnail } from '../common';
 
-/**
- * A design's thumbnail, number, purity and name, above a `caption` that
- * defaults to its net weight. `right` ends the row.
- */
-const DesignSummary = ({
-  design,
-  caption = `${formatWeight(design.netWeight)} net each`,
-  right,
-  style,
-}) => (
-  <View style={[styles.row, style]}>
+/** A design's thumbnail, number, purity, name and net weight. `right` ends the row. */
+const DesignSummary = ({ design, right }) => (
+  <View style={styles.row}>
     <Thumbnail url={design.thumbnailUrl} size={60} />
     <View style={styles.text}>
       <Text variant="overline">{`${design.designNo} · ${design.purity}`}</Text>
       <Text variant="bodyMedium" numberOfLines={2}>
         {design.name}
       </Text>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="caption">{`${formatWeight(design.netWeight)} net each`}</Text>
     </View>
     {right}
   </View>

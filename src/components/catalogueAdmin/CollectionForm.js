@@ -1,20 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useApiForm } from '../../hooks/useApiForm';
-import {
-  collectionSchema,
-  EMPTY_VALUES,
-  MAX_NAME_LENGTH,
-} from '../../features/catalogueAdmin/collectionForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import {
-  useCreateCollectionMutation,
-  useUpdateCollectionMutation,
-} from '../../store/api';
+import { collectionSchema, EMPTY_VALUES, MAX_NAME_LENGTH } from '../../features/catalogueAdmin/collectionForm';
+import { useEditForm } from '../../hooks/useEditForm';
+import { useCreateCollectionMutation, useUpdateCollectionMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import { Card, FormFooter, FormTextField, useToast } from '../common';
+import { Card, FormFooter, FormTextField } from '../common';
 import Screen from '../layout/Screen';
 import FormSwitchRow from './FormSwitchRow';
 import PhotoField from './PhotoField';
@@ -42,8 +33,6 @@ const CoverField = ({ control }) => {
 
 /** Edits `collection`, or creates one when there is none. */
 const CollectionForm = ({ title, collection }) => {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const [createCollection] = useCreateCollectionMutation();
   const [updateCollection] = useUpdateCollectionMutation();
   const [defaultValues] = useState(() =>
@@ -58,17 +47,14 @@ const CollectionForm = ({ title, collection }) => {
         })
       : createCollection({ body });
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: collectionSchema,
     defaultValues,
-    onSubmit: async values => {
+    onSave: async values => {
       await saveCollection(values).unwrap();
-      releaseGuard();
-      navigation.goBack();
-      showToast({ message: 'Collection saved' });
+      return 'Collection saved';
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

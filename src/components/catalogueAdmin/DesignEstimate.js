@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { readPricingValues } from '../../features/catalogueAdmin/designForm';
-import { calculateLineAmount } from '../../features/pricing/pricing';
+import { priceDesign } from '../../features/pricing/pricing';
 import { useAmountFormatter } from '../../hooks/useAmountFormatter';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { api } from '../../store/api';
@@ -15,8 +15,8 @@ const DesignEstimate = ({ control }) => {
     return null;
   }
 
-  const rate = rates.find(({ purity }) => purity === design.purity);
-  if (!rate) {
+  const { lineAmount } = priceDesign(design, 1, rates);
+if (lineAmount === null) {
     return (
       <InlineMessage
         tone="warning"
@@ -24,15 +24,10 @@ const DesignEstimate = ({ control }) => {
       />
     );
   }
-  const amount = calculateLineAmount({
-    ...design,
-    qty: 1,
-    rate: rate.ratePerGram,
-  });
   return (
     <InlineMessage
       tone="info"
-      message={`Estimated at ${formatAmount(amount)} a piece at the current rate.`}
+      message={`Estimated at ${formatAmount(lineAmount)} a piece at the current rate.`}
     />
   );
 };

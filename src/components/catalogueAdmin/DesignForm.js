@@ -1,31 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { useApiForm } from '../../hooks/useApiForm';
-import {
-  convertDesignToValues,
-  convertValuesToBody,
-  createEmptyValues,
-  designSchema,
-  FIELD_LABELS,
-} from '../../features/catalogueAdmin/designForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import {
-  useCreateDesignMutation,
-  useUpdateDesignMutation,
-} from '../../store/api';
+import { convertDesignToValues, convertValuesToBody, createEmptyValues, designSchema, FIELD_LABELS } from '../../features/catalogueAdmin/designForm';
+import { useEditForm } from '../../hooks/useEditForm';
+import { useCreateDesignMutation, useUpdateDesignMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import {
-  Card,
-  Divider,
-  FormChipField,
-  FormFooter,
-  InlineMessage,
-  SectionHeader,
-  useToast,
-} from '../common';
+import { Card, Divider, FormChipField, FormFooter, InlineMessage, SectionHeader } from '../common';
 import Screen from '../layout/Screen';
 import DesignDetailFields from './DesignDetailFields';
 import DesignPricingFields from './DesignPricingFields';
@@ -51,8 +32,6 @@ const createCollectionOption = ({ id, name, active }) => ({
 
 /** Edits `design`, or creates one when there is none. */
 const DesignForm = ({ title, design, collections, defaultMakingType }) => {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const [createDesign] = useCreateDesignMutation();
   const [updateDesign] = useUpdateDesignMutation();
   const [defaultValues] = useState(() =>
@@ -69,19 +48,16 @@ const DesignForm = ({ title, design, collections, defaultMakingType }) => {
         })
       : createDesign({ body });
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: designSchema,
     defaultValues,
-    onSubmit: async values => {
+    onSave: async values => {
       const { designNo } = await saveDesign(
         convertValuesToBody(values),
       ).unwrap();
-      releaseGuard();
-      navigation.goBack();
-      showToast({ message: `${designNo} saved` });
+      return `${designNo} saved`;
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

@@ -11,7 +11,7 @@ const renderFieldSkeleton = index => (
   </View>
 );
 
-/** Stands in for a form while `query`, which has no data yet, loads or fails. */
+/** Replaces a form while `query`, which has no data yet, loads or fails. */
 const FormLoadingScreen = ({ title, query, fieldCount }) => (
   <Screen scroll title={title}>
     <QueryState

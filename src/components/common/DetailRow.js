@@ -3,8 +3,8 @@ import { colors, spacing } from '../../constants';
 import Text from './Text';
 
 /** A `label` on the left and its `value`, which may wrap, on the right. */
-const DetailRow = ({ label, value, style }) => (
-  <View accessible style={[styles.row, style]}>
+const DetailRow = ({ label, value }) => (
+  <View accessible style={styles.row}>
     <Text variant="small" color={colors.textSecondary} style={styles.label}>
       {label}
     </Text>

@@ -7,7 +7,7 @@ import {
 } from '../../utils/errors';
 import EmptyState from './EmptyState';
 
-/** Takes the place of content that failed to load with `error`. */
+/** Replaces content that failed to load with `error`. */
 const ErrorState = ({ error, onRetry }) => (
   <EmptyState
     actionLabel="Retry"

@@ -1,28 +1,17 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants';
 import InlineMessage from './InlineMessage';
-import List from './List';
-import QueryState from './QueryState';
-import RefreshError from './RefreshError';
+import QueryList from './QueryList';
 
 // In screen heights: the next page is requested well before it is in view.
 const PREFETCH_THRESHOLD = 2;
 
 /**
- * A `List` of the `query` from `usePagedQuery`, with pull to refresh and its
- * loading, `empty` and error states. `itemsName` completes "Could not load
- * more ...".
+ * A `QueryList` of the `query` from `usePagedQuery`, which loads the next page
+ * as it scrolls. `itemsName` completes "Could not load more ...".
  */
-const PagedList = ({
-  query,
-  skeleton,
-  empty,
-  header,
-  itemsName = 'results',
-  ...listProps
-}) => {
-  const { items, error, isFetchingNextPage, isNextPageError } = query;
-  const refreshError = items.length > 0 && !isNextPageError && error;
+const PagedList = ({ query, itemsName, ...listProps }) => {
+  const { items, isFetchingNextPage, isNextPageError } = query;
 
   const footer = isFetchingNextPage ? (
     <ActivityIndicator
@@ -41,26 +30,11 @@ const PagedList = ({
   );
 
   return (
-    <List
-      items={items}
-      header={
-        <>
-          <RefreshError
-            error={refreshError}
-            onRetry={query.refetch}
-            style={styles.error}
-          />
-          {header}
-        </>
-      }
-      footer={footer}
-      empty={
-        <QueryState query={query} skeleton={skeleton}>
-          {() => empty}
-        </QueryState>
-      }
-      isRefreshing={query.isRefreshing}
-      onRefresh={query.refresh}
+    <QueryList
+// The footer reports the error of a next page.
+query={isNextPageError ? { ...query, error: undefined } : query}
+items={items}
+footer={footer}
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={PREFETCH_THRESHOLD}
       {...listProps}
@@ -69,7 +43,6 @@ const PagedList = ({
 };
 
 const styles = StyleSheet.create({
-  error: { marginBottom: spacing.md },
   spinner: { paddingVertical: spacing.lg },
 });
 

@@ -20,10 +20,9 @@ const SearchField = ({
   onChangeText,
   placeholder,
   accessibilityLabel = placeholder,
-  style,
   ...inputProps
 }) => (
-  <View style={[styles.box, style]}>
+  <View style={styles.box}>
     <Icon icon={Search} size={18} color={colors.textSecondary} />
     <TextInput
       role="searchbox"

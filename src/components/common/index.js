@@ -1,4 +1,5 @@
 export { default as AppBar } from './AppBar';
+export { default as BarButton } from './BarButton';
 export { default as BottomSheet } from './BottomSheet';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
@@ -27,6 +28,7 @@ export { default as OverlayLayer } from './OverlayLayer';
 export { default as OverlayProvider } from './OverlayProvider';
 export { default as PagedList } from './PagedList';
 export { default as PermissionNotice } from './PermissionNotice';
+export { default as QueryList } from './QueryList';
 export { default as QueryState } from './QueryState';
 export { default as RefreshError } from './RefreshError';
 export { default as RowGroup } from './RowGroup';

@@ -20,7 +20,7 @@ import ScreenScrollView from './ScreenScrollView';
 import SyncBanner from './SyncBanner';
 
 /** Returns the back action of a pushed screen, and undefined for a first one. */
-export const useGoBack = () => {
+const useGoBack = () => {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isPushed = useNavigationState(

@@ -4,12 +4,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants';
-import { selectUnsyncedCount } from '../../features/sync/editQueueSlice';
-import {
-  selectHasStorageFailed,
-  selectIsOnline,
-  selectSyncError,
-} from '../../features/sync/syncStatusSlice';
+import { selectQueuedEdits, selectUnsyncedCount } from '../../features/sync/editQueueSlice';
+import { selectHasStorageFailed, selectIsOnline, selectSyncError } from '../../features/sync/syncStatusSlice';
 import { isOfflineError, OFFLINE_MESSAGE } from '../../utils/errors';
 import { formatCount } from '../../utils/format';
 import { Icon, Text } from '../common';
@@ -26,7 +22,7 @@ const isQueueStalled = (state, queueName) => {
   return (
     Boolean(error) &&
     !isOfflineError(error) &&
-    state.editQueue[queueName].length > 0
+    selectQueuedEdits(state, queueName).length > 0
   );
 };
 

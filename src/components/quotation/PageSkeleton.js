@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
 import { Divider, LoadingState, Skeleton } from '../common';
 
-/** Stands for the quotation's first page while it is being made. */
+/** The placeholder of the quotation's first page while the PDF is created. */
 const PageSkeleton = () => (
   <LoadingState style={styles.page}>
     <Skeleton width="50%" height={18} />

@@ -24,7 +24,7 @@ import {
   useToast,
 } from '../common';
 
-/** Takes the place of a rate's row. `currentRate` is undefined until one is set. */
+/** Replaces a rate's row while it is edited. `currentRate` is undefined until one is set. */
 const RateEditor = ({ purity, currentRate, onClose }) => {
   const [setRate] = useSetRateMutation();
   const currency = useSelector(selectCurrency);

@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { MAX_LENGTHS } from '../../features/account/formSchemas';
-import { useApiForm } from '../../hooks/useApiForm';
 import { supplierSchema } from '../../features/rates/rateRules';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useUpdateSupplierMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import { FormFooter, FormTextField, useConfirm, useToast } from '../common';
+import { FormFooter, FormTextField, useConfirm } from '../common';
 import Screen from '../layout/Screen';
 
 const SupplierForm = ({ title, supplier }) => {
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
   const [updateSupplier] = useUpdateSupplierMutation();
   const [defaultValues] = useState(() =>
     pick(supplier, Object.keys(supplierSchema.fields)),
@@ -28,20 +24,18 @@ const SupplierForm = ({ title, supplier }) => {
       cancelLabel: 'Keep editing',
     });
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: supplierSchema,
     defaultValues,
-    onSubmit: async values => {
+    onSave: async values => {
       const body = pickChanges(values, defaultValues);
-      if (!body.currency || (await confirmCurrency(body.currency))) {
-        await updateSupplier({ body }).unwrap();
-        releaseGuard();
-        navigation.goBack();
-        showToast({ message: 'Supplier details saved' });
-      }
+      if (body.currency && !(await confirmCurrency(body.currency))) {
+return null;
+}
+await updateSupplier({ body }).unwrap();
+return 'Supplier details saved';
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

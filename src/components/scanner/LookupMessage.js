@@ -4,13 +4,12 @@ import { getErrorMessage } from '../../utils/errors';
 import { InlineMessage } from '../common';
 
 /** Says why the `lookup` of `useCodeLookup` gave no design. */
-const LookupMessage = ({ lookup, onRetry, style }) => {
+const LookupMessage = ({ lookup, onRetry }) => {
   if (lookup?.status === 'notFound') {
     return (
       <InlineMessage
         icon={SearchX}
         message={`Code not in catalogue\n${truncate(lookup.scan.code)}`}
-        style={style}
       />
     );
   }
@@ -20,7 +19,6 @@ const LookupMessage = ({ lookup, onRetry, style }) => {
         message={getErrorMessage(lookup.error)}
         actionLabel="Retry"
         onAction={() => onRetry(lookup.scan)}
-        style={style}
       />
     )
   );

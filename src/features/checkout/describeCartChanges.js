@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
+import { MAKING_CHARGE_UNITS } from '../../constants';
 import { formatCount, formatWeight } from '../../utils/format';
 import { getLineKey, getLineName } from '../cart/cartRules';
 import { findRatePerGram } from '../pricing/pricing';
@@ -30,9 +31,7 @@ const describeDesignChanges = (previous, current, formatAmount) => {
     'net weight': design => formatWeight(design.netWeight),
     'gross weight': design => formatWeight(design.grossWeight),
     'making charge': design =>
-      `${formatAmount(design.makingCharge)} per ${
-        design.makingType === 'perGram' ? 'g' : 'piece'
-      }`,
+      `${formatAmount(design.makingCharge)} ${MAKING_CHARGE_UNITS[design.makingType]}`,
   };
   const previousDesigns = new Map(
     previous.lines.map(line => [line.designId, line.design]),

@@ -1,40 +1,30 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  FormFooter,
-  FormTextField,
-  TextField,
-  useToast,
-} from '../../components/common';
+import { FormFooter, FormTextField, TextField } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { contactSchema, MAX_LENGTHS } from '../../features/account/formSchemas';
-import { useApiForm } from '../../hooks/useApiForm';
 import { selectUser } from '../../features/session/sessionSlice';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useUpdateMeMutation } from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
 
-const ContactDetailsScreen = ({ navigation }) => {
+const ContactDetailsScreen = () => {
   const user = useSelector(selectUser);
   const [updateMe] = useUpdateMeMutation();
-  const showToast = useToast();
   const isBuyer = user.role === 'buyer';
   const [defaultValues] = useState(() =>
     pick(user, Object.keys(contactSchema.fields)),
   );
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: contactSchema,
     defaultValues,
-    onSubmit: async values => {
+    onSave: async values => {
       await updateMe({ body: pickChanges(values, defaultValues) }).unwrap();
-      releaseGuard();
-      navigation.goBack();
-      showToast({ message: 'Contact details saved' });
+      return 'Contact details saved';
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

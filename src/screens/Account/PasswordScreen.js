@@ -1,32 +1,22 @@
 import { useDispatch } from 'react-redux';
 import NewPasswordFields from '../../components/account/NewPasswordFields';
-import {
-  FormFooter,
-  FormTextField,
-  InlineMessage,
-  useToast,
-} from '../../components/common';
+import { FormFooter, FormTextField, InlineMessage } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { changePassword } from '../../features/account/accountThunks';
 import { passwordChangeSchema } from '../../features/account/formSchemas';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../../features/account/inputProps';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditForm } from '../../hooks/useEditForm';
 
-const PasswordScreen = ({ navigation }) => {
+const PasswordScreen = () => {
   const dispatch = useDispatch();
-  const showToast = useToast();
-  const form = useApiForm({
+  const form = useEditForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
-    onSubmit: async values => {
+    onSave: async values => {
       await dispatch(changePassword(values));
-      releaseGuard();
-      navigation.goBack();
-      showToast({ message: 'Password changed' });
+      return 'Password changed';
     },
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
 
   return (
     <Screen

@@ -1,20 +1,9 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
 import CollectionRow from '../../components/catalogueAdmin/CollectionRow';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  InlineMessage,
-  List,
-  QueryState,
-  RefreshError,
-  useToast,
-} from '../../components/common';
+import { BarButton, Button, EmptyState, IconButton, InlineMessage, QueryList, useToast } from '../../components/common';
 import Screen from '../../components/layout/Screen';
-import { colors, spacing } from '../../constants';
 import { useCollectionOrder } from '../../features/catalogueAdmin/useCollectionOrder';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -58,13 +47,9 @@ const AdminCollectionsScreen = ({ navigation }) => {
   const editingParts = {
     title: 'Rearrange',
     right: (
-      <Button
-        variant="text"
-        size="small"
-        color={colors.textOnBar}
+      <BarButton
         label="Cancel"
         onPress={order.stop}
-        style={styles.barButton}
       />
     ),
     footer: (
@@ -106,19 +91,11 @@ const AdminCollectionsScreen = ({ navigation }) => {
 
   return (
     <Screen {...(order.isEditing ? editingParts : listingParts)}>
-      <List
+      <QueryList
+query={query}
         items={order.collections}
         renderItem={renderCollection}
-        header={
-          <RefreshError
-            error={collectionCount > 0 && query.error}
-            onRetry={query.refetch}
-            style={styles.error}
-          />
-        }
-        empty={
-          <QueryState query={query}>
-            {() => (
+empty={(
               <EmptyState
                 icon={Layers}
                 title="No collections yet"
@@ -127,18 +104,9 @@ const AdminCollectionsScreen = ({ navigation }) => {
                 onAction={addCollection}
               />
             )}
-          </QueryState>
-        }
-        isRefreshing={query.isRefreshing}
-        onRefresh={query.refresh}
       />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  barButton: { marginRight: spacing.md },
-  error: { marginBottom: spacing.md },
-});
 
 export default AdminCollectionsScreen;

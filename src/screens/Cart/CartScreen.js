@@ -6,20 +6,11 @@ import CartDesignCard from '../../components/cart/CartDesignCard';
 import CartFooter from '../../components/cart/CartFooter';
 import ReorderNotice from '../../components/cart/ReorderNotice';
 import SubmissionNotice from '../../components/checkout/SubmissionNotice';
-import {
-  Button,
-  EmptyState,
-  List,
-  QueryState,
-  RefreshError,
-} from '../../components/common';
+import { BarButton, EmptyState, List, QueryState, RefreshError } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import SyncNotices from '../../components/layout/SyncNotices';
-import { colors, spacing } from '../../constants';
-import {
-  selectCartDesignIds,
-  selectIsCartLoaded,
-} from '../../features/cart/cartSelectors';
+import { spacing } from '../../constants';
+import { selectCartDesignIds, selectIsCartLoaded } from '../../features/cart/cartSelectors';
 import { useQueueRefresh } from '../../features/sync/useQueueRefresh';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { navigateToHome } from '../../navigation/navigateToTab';
@@ -66,14 +57,10 @@ const CartScreen = ({ navigation, route }) => {
     <Screen
       title="Cart"
       right={
-        <Button
-          variant="text"
-          size="small"
-          color={colors.textOnBar}
+        <BarButton
           icon={ClipboardList}
           label="Quick order"
           onPress={() => navigation.navigate('QuickOrder')}
-          style={styles.barButton}
         />
       }
       footer={(isLoaded || designIds.length > 0) && <CartFooter />}
@@ -93,7 +80,6 @@ const CartScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  barButton: { marginRight: spacing.md },
   notice: { marginBottom: spacing.md },
 });
 

@@ -1,18 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  EmptyState,
-  List,
-  QueryState,
-  RefreshError,
-  SkeletonRows,
-  useToast,
-} from '../../components/common';
+import { BarButton, EmptyState, QueryList, SkeletonRows, useToast } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import NotificationCard from '../../components/notifications/NotificationCard';
-import { colors, spacing } from '../../constants';
 import { useNotificationFeed } from '../../features/notifications/useNotificationFeed';
 import { selectIsAdmin } from '../../features/session/sessionSlice';
 import { navigateToTab } from '../../navigation/navigateToTab';
@@ -35,14 +25,10 @@ const NotificationsScreen = ({ navigation }) => {
       .catch(error => showToast({ message: getErrorMessage(error) }));
 
   const markAllButton = unreadCount > 0 && (
-    <Button
+    <BarButton
       label="Mark all read"
-      variant="text"
-      size="small"
-      color={colors.textOnBar}
       disabled={isMarking}
       onPress={markAllRead}
-      style={styles.barButton}
     />
   );
   const emptyState = (
@@ -63,34 +49,15 @@ const NotificationsScreen = ({ navigation }) => {
 
   return (
     <Screen title="Notifications" right={markAllButton}>
-      <List
+      <QueryList
+query={query}
         items={items}
         renderItem={renderItem}
-        header={
-          <RefreshError
-            error={items.length > 0 && query.error}
-            onRetry={query.refetch}
-            style={styles.message}
-          />
-        }
-        empty={
-          <QueryState
-            query={query}
-            skeleton={<SkeletonRows thumbnailSize={36} />}
-          >
-            {() => emptyState}
-          </QueryState>
-        }
-        isRefreshing={query.isRefreshing}
-        onRefresh={query.refresh}
+        skeleton={<SkeletonRows thumbnailSize={36} />}
+empty={emptyState}
       />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  barButton: { marginRight: spacing.md },
-  message: { marginBottom: spacing.md },
-});
 
 export default NotificationsScreen;

@@ -67,7 +67,7 @@ test('a picked photo replaces the cover', async () => {
 
   await press('Save collection');
 
-  expect(getRequestBodies(server, 'PATCH /collections/*')).toEqual([
+  expect(server.getRequestBodies('PATCH /collections/*')).toEqual([
     { coverImageUrl: getImageUrl(1) },
   ]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, createDesign, press } from '../../support';
-import { fillFields, openAdminScreen } from '../../support/catalogueAdmin';
+import { advanceTime, createDesign, fillFields, press } from '../../support';
+import { openAdminScreen } from '../../support/catalogueAdmin';
 
 test('the search text and the status filter are sent together', async () => {
   const { server } = await openAdminScreen('Designs');

@@ -1,5 +1,18 @@
 import { openProfile } from '../pages/account';
-import { BUYER, LARGE_TEXT, capture, captureLoadStates, expect, fillFields, getButton, goOffline, openTab, setPermission, signIn, test } from '../support';
+import {
+  BUYER,
+  LARGE_TEXT,
+  capture,
+  captureLoadStates,
+  expect,
+  fillFields,
+  getButton,
+  goOffline,
+  openTab,
+  setPermission,
+  signIn,
+  test,
+} from '../support';
 
 const RING = { designNo: 'R-101', qty: 2 };
 

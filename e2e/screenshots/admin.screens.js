@@ -1,5 +1,27 @@
-import { IMPORT_HEADER, NEW_BUYER, fillBuyerForm, generatePassword, openBuyer, pickCsvFile } from '../pages/admin';
-import { ADMIN, BUYER, LARGE_TEXT, OTHER_BUYER, capture, expect, failRequests, getButton, goOffline, holdRequests, openTab, signIn, stubRequests, test } from '../support';
+import {
+  IMPORT_HEADER,
+  NEW_BUYER,
+  fillBuyerForm,
+  generatePassword,
+  openBuyer,
+  pickCsvFile,
+} from '../pages/admin';
+import {
+  ADMIN,
+  BUYER,
+  LARGE_TEXT,
+  OTHER_BUYER,
+  capture,
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  openTab,
+  signIn,
+  stubRequests,
+  test,
+} from '../support';
 
 const LONG_NAME_BUYER = {
   businessName: 'Shree Venkateshwara Jewellers and Bullion Merchants Pvt. Ltd.',

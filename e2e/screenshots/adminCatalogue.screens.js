@@ -1,8 +1,30 @@
-import { choosePhotos, fillDesign, followHubLink, submitRate } from '../pages/adminCatalogue';
+import {
+  choosePhotos,
+  fillDesign,
+  followHubLink,
+  submitRate,
+} from '../pages/adminCatalogue';
 import { getDesign, typeSearch } from '../pages/catalogue';
-import { ADMIN, LARGE_TEXT, LONG_CATALOGUE_NAME, capture, captureLoadStates, expect, failRequests, fillFields, getButton, getField, getSampleImagePath, goOffline, holdRequests, openTab, setPermission, signIn, test, waitForText } from '../support';
-
-
+import {
+  ADMIN,
+  LARGE_TEXT,
+  LONG_CATALOGUE_NAME,
+  capture,
+  captureLoadStates,
+  expect,
+  failRequests,
+  fillFields,
+  getButton,
+  getField,
+  getSampleImagePath,
+  goOffline,
+  holdRequests,
+  openTab,
+  setPermission,
+  signIn,
+  test,
+  waitForText,
+} from '../support';
 
 const scrollToTop = locator =>
   locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
@@ -69,11 +91,17 @@ test('New design', async ({ adminPage: page }) => {
   await getButton(page, 'Take a photo').click();
   await capture(page, 'new-design-camera-denied');
 
-  await choosePhotos(page, ['R-101_1.jpg', 'R-101_2.jpg'].map(getSampleImagePath));
+  await choosePhotos(
+    page,
+    ['R-101_1.jpg', 'R-101_2.jpg'].map(getSampleImagePath),
+  );
   await expect(getButton(page, 'Photo 2')).toBeVisible();
   await failRequests(page, 'POST /media');
   const releaseUploads = await holdRequests(page, 'POST /media');
-  await choosePhotos(page, ['B-201_1.jpg', 'B-202_1.jpg'].map(getSampleImagePath));
+  await choosePhotos(
+    page,
+    ['B-201_1.jpg', 'B-202_1.jpg'].map(getSampleImagePath),
+  );
   await capture(page, 'new-design-uploading');
   await releaseUploads();
   await waitForText(page, /^2 photos not uploaded/);
@@ -81,7 +109,10 @@ test('New design', async ({ adminPage: page }) => {
 });
 
 test('Collections', async ({ adminApi, adminPage: page }) => {
-  await adminApi.post('/collections', { name: LONG_CATALOGUE_NAME, active: false });
+  await adminApi.post('/collections', {
+    name: LONG_CATALOGUE_NAME,
+    active: false,
+  });
   await captureLoadStates(page, 'collections', 'GET /collections', () =>
     followHubLink(page, 'Collections'),
   );

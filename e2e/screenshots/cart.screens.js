@@ -1,5 +1,18 @@
 import { openCart, openReview } from '../pages/cart';
-import { BUYER, LARGE_TEXT, capture, dropResponses, expect, failRequests, getButton, goOffline, goOnline, holdRequests, signIn, test } from '../support';
+import {
+  BUYER,
+  LARGE_TEXT,
+  capture,
+  dropResponses,
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  goOnline,
+  holdRequests,
+  signIn,
+  test,
+} from '../support';
 
 const LINES = [
   ...[
@@ -14,7 +27,6 @@ const LINES = [
   })),
   { designNo: 'E-301', qty: 2 },
 ];
-
 
 const openFilledCart = async ({ buyerApi, openPhone }, lines = LINES) => {
   await buyerApi.addToCart(lines);

@@ -1,7 +1,27 @@
-import { chooseOption, getDesign, openCollection, openSearch, typeSearch } from '../pages/catalogue';
-import { BUYER, LARGE_TEXT, LONG_CATALOGUE_NAME, capture, expect, failRequests, getButton, goOffline, holdRequests, openTab, restartApp, signIn, stubRequests, test, waitForText } from '../support';
-
-
+import {
+  chooseOption,
+  getDesign,
+  openCollection,
+  openSearch,
+  typeSearch,
+} from '../pages/catalogue';
+import {
+  BUYER,
+  LARGE_TEXT,
+  LONG_CATALOGUE_NAME,
+  capture,
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  openTab,
+  restartApp,
+  signIn,
+  stubRequests,
+  test,
+  waitForText,
+} from '../support';
 
 const openDesign = async (page, designNo) => {
   await openSearch(page);
@@ -9,7 +29,6 @@ const openDesign = async (page, designNo) => {
   await getDesign(page, designNo).click();
   await waitForText(page, 'Gross weight');
 };
-
 
 test('Home', async ({ buyerApi, openPhone }) => {
   await buyerApi.placeOrder([{ designNo: 'R-106', qty: 2 }]);
@@ -217,7 +236,10 @@ test('Wishlist', async ({ adminApi, buyerApi, openPhone }) => {
   for (const designNo of ['R-106', 'B-203', 'E-301', 'N-501', 'P-402']) {
     await buyerApi.addToWishlist([designNo]);
   }
-  await adminApi.updateDesign('N-501', { name: LONG_CATALOGUE_NAME, active: false });
+  await adminApi.updateDesign('N-501', {
+    name: LONG_CATALOGUE_NAME,
+    active: false,
+  });
   const page = await openPhone(BUYER);
   await openTab(page, 'Wishlist');
   await waitForText(page, '5 designs');

@@ -1,5 +1,26 @@
-import { getOrderCard, openNotifications, openOrder, setStatus, submitStatusSheet } from '../pages/orders';
-import { ADMIN, BUYER, LARGE_TEXT, OTHER_BUYER, capture, captureLoadStates, expect, failRequests, getButton, goOffline, holdRequests, openTab, signIn, test } from '../support';
+import {
+  getOrderCard,
+  openNotifications,
+  openOrder,
+  setStatus,
+  submitStatusSheet,
+} from '../pages/orders';
+import {
+  ADMIN,
+  BUYER,
+  LARGE_TEXT,
+  OTHER_BUYER,
+  capture,
+  captureLoadStates,
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  openTab,
+  signIn,
+  test,
+} from '../support';
 
 const LONG_NAME =
   'Shree Lakshmi Narayan Gold and Diamond Jewellers Private Ltd';

@@ -1,5 +1,23 @@
-import { choosePhoto, createPhotoOfPrint, createUnrelatedPhoto, indexDesigns, openPhotoSearch } from '../pages/photoSearch';
-import { LARGE_TEXT, LONG_CATALOGUE_NAME, capture, failRequests, getButton, getSampleImagePath, goOffline, holdRequests, setPermission, test, waitForText } from '../support';
+import {
+  choosePhoto,
+  createPhotoOfPrint,
+  createUnrelatedPhoto,
+  indexDesigns,
+  openPhotoSearch,
+} from '../pages/photoSearch';
+import {
+  LARGE_TEXT,
+  LONG_CATALOGUE_NAME,
+  capture,
+  failRequests,
+  getButton,
+  getSampleImagePath,
+  goOffline,
+  holdRequests,
+  setPermission,
+  test,
+  waitForText,
+} from '../support';
 
 const ENDPOINT = 'POST /search/photo';
 

@@ -1,5 +1,15 @@
 import { getAddButton, getListField } from '../pages/quickOrder';
-import { LARGE_TEXT, capture, expect, failRequests, getButton, goOffline, holdRequests, scanCode, test } from '../support';
+import {
+  LARGE_TEXT,
+  capture,
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  scanCode,
+  test,
+} from '../support';
 
 const LIST = 'r-101 size 14 x 6\nE301 2 pcs\nB-203 x 4\nR-190 x 2';
 const AMBIGUOUS_LIST = [

@@ -1,6 +1,18 @@
 import { openPhoneWithCart } from '../pages/cart';
 import { editQuotation } from '../pages/quotation';
-import { LARGE_TEXT, capture, expect, failNextCall, failRequests, getButton, goOffline, holdRequests, openTab, readShareSheet, test } from '../support';
+import {
+  LARGE_TEXT,
+  capture,
+  expect,
+  failNextCall,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  openTab,
+  readShareSheet,
+  test,
+} from '../support';
 
 const LINES = [
   { designNo: 'R-101', qty: 999 },

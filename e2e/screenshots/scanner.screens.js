@@ -1,5 +1,15 @@
 import { openScanner } from '../pages/quickOrder';
-import { LARGE_TEXT, capture, failScanner, getButton, goOffline, holdRequests, scanCode, setPermission, test } from '../support';
+import {
+  LARGE_TEXT,
+  capture,
+  failScanner,
+  getButton,
+  goOffline,
+  holdRequests,
+  scanCode,
+  setPermission,
+  test,
+} from '../support';
 
 test('scanner', async ({ buyerPage: page }) => {
   await openScanner(page);

@@ -1,5 +1,16 @@
 import { fillNewPassword } from '../pages/account';
-import { BUYER, LARGE_TEXT, capture, expect, fillFields, getButton, goOffline, holdRequests, submitSignIn, test } from '../support';
+import {
+  BUYER,
+  LARGE_TEXT,
+  capture,
+  expect,
+  fillFields,
+  getButton,
+  goOffline,
+  holdRequests,
+  submitSignIn,
+  test,
+} from '../support';
 
 test('sign-in', async ({ page }) => {
   await expect(page.getByText('Trade ordering')).toBeVisible();

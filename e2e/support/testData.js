@@ -37,4 +37,5 @@ export const listCatalogueLines = async (api, lineCount) => {
 };
 
 /** A name for a design or a collection that needs several lines. */
-export const LONG_CATALOGUE_NAME = 'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';
+export const LONG_CATALOGUE_NAME =
+  'Maharani Emerald and Polki Bridal Choker with Pearl Tassels';

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { colors, sizes, spacing } from '../../constants';
-import { LINE_ERROR_MESSAGES, getLineName } from '../../features/cart/cartRules';
+import {
+  LINE_ERROR_MESSAGES,
+  getLineName,
+} from '../../features/cart/cartRules';
 import { selectCartLinesByKey } from '../../features/cart/cartSelectors';
 import { setCartLines } from '../../features/cart/cartThunks';
 import { useRemoveLines } from '../../features/cart/useRemoveLines';

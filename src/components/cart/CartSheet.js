@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants';
-import { LINE_ERROR_MESSAGES, MAX_REMARK_LENGTH, getLineName } from '../../features/cart/cartRules';
+import {
+  LINE_ERROR_MESSAGES,
+  MAX_REMARK_LENGTH,
+  getLineName,
+} from '../../features/cart/cartRules';
 import { useCartDraft } from '../../features/cart/useCartDraft';
 import { useRemoveLines } from '../../features/cart/useRemoveLines';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
@@ -12,7 +16,16 @@ import { DISCARD_DIALOG } from '../../hooks/useDiscardGuard';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { formatCount, formatSize, formatWeight } from '../../utils/format';
 import DesignSummary from '../catalogue/DesignSummary';
-import { BottomSheet, Button, Divider, InlineMessage, Text, TextField, useConfirm, useToast } from '../common';
+import {
+  BottomSheet,
+  Button,
+  Divider,
+  InlineMessage,
+  Text,
+  TextField,
+  useConfirm,
+  useToast,
+} from '../common';
 import QuantityStepper from './QuantityStepper';
 import WeightStats from './WeightStats';
 

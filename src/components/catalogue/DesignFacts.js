@@ -1,6 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { CATEGORY_LABELS, MAKING_CHARGE_UNITS, colors, radii, sizes, spacing } from '../../constants';
+import {
+  CATEGORY_LABELS,
+  MAKING_CHARGE_UNITS,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants';
 import { selectRates } from '../../features/cart/cartSelectors';
 import { selectIsShowroomMode } from '../../features/preferences/preferencesSlice';
 import { findRatePerGram } from '../../features/pricing/pricing';

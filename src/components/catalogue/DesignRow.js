@@ -12,13 +12,9 @@ import HighlightedText from './HighlightedText';
  * A design as a card in a list, with the matches of `searchText` highlighted.
  * `right` lies outside the pressable area, so it may hold a button.
  */
-const DesignRow = ({ design,
-  searchText = '',
-  onPress,
-  right,
-}) => {
+const DesignRow = ({ design, searchText = '', onPress, right }) => {
   const caption = describeDesign(design);
-const ranges = findMatchRanges(design, searchText);
+  const ranges = findMatchRanges(design, searchText);
   return (
     <Card padding="none" style={styles.card}>
       <Touchable

@@ -1,9 +1,16 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { collectionSchema, EMPTY_VALUES, MAX_NAME_LENGTH } from '../../features/catalogueAdmin/collectionForm';
+import {
+  collectionSchema,
+  EMPTY_VALUES,
+  MAX_NAME_LENGTH,
+} from '../../features/catalogueAdmin/collectionForm';
 import { useEditForm } from '../../hooks/useEditForm';
-import { useCreateCollectionMutation, useUpdateCollectionMutation } from '../../store/api';
+import {
+  useCreateCollectionMutation,
+  useUpdateCollectionMutation,
+} from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
 import { Card, FormFooter, FormTextField } from '../common';
 import Screen from '../layout/Screen';

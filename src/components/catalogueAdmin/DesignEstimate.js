@@ -16,7 +16,7 @@ const DesignEstimate = ({ control }) => {
   }
 
   const { lineAmount } = priceDesign(design, 1, rates);
-if (lineAmount === null) {
+  if (lineAmount === null) {
     return (
       <InlineMessage
         tone="warning"

@@ -2,11 +2,27 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { convertDesignToValues, convertValuesToBody, createEmptyValues, designSchema, FIELD_LABELS } from '../../features/catalogueAdmin/designForm';
+import {
+  convertDesignToValues,
+  convertValuesToBody,
+  createEmptyValues,
+  designSchema,
+  FIELD_LABELS,
+} from '../../features/catalogueAdmin/designForm';
 import { useEditForm } from '../../hooks/useEditForm';
-import { useCreateDesignMutation, useUpdateDesignMutation } from '../../store/api';
+import {
+  useCreateDesignMutation,
+  useUpdateDesignMutation,
+} from '../../store/api';
 import { pickChanges } from '../../utils/pickChanges';
-import { Card, Divider, FormChipField, FormFooter, InlineMessage, SectionHeader } from '../common';
+import {
+  Card,
+  Divider,
+  FormChipField,
+  FormFooter,
+  InlineMessage,
+  SectionHeader,
+} from '../common';
 import Screen from '../layout/Screen';
 import DesignDetailFields from './DesignDetailFields';
 import DesignPricingFields from './DesignPricingFields';

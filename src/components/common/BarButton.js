@@ -4,7 +4,13 @@ import Button from './Button';
 
 /** A text `Button` at the right end of an `AppBar`. */
 const BarButton = props => (
-  <Button variant="text" size="small" color={colors.textOnBar} style={styles.button} {...props} />
+  <Button
+    variant="text"
+    size="small"
+    color={colors.textOnBar}
+    style={styles.button}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -31,10 +31,10 @@ const PagedList = ({ query, itemsName, ...listProps }) => {
 
   return (
     <QueryList
-// The footer reports the error of a next page.
-query={isNextPageError ? { ...query, error: undefined } : query}
-items={items}
-footer={footer}
+      // The footer reports the error of a next page.
+      query={isNextPageError ? { ...query, error: undefined } : query}
+      items={items}
+      footer={footer}
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={PREFETCH_THRESHOLD}
       {...listProps}

@@ -10,7 +10,11 @@ const QueryList = ({ query, items, skeleton, empty, header, ...listProps }) => (
     items={items}
     header={
       <>
-        <RefreshError error={items.length > 0 && query.error} onRetry={query.refetch} style={styles.error} />
+        <RefreshError
+          error={items.length > 0 && query.error}
+          onRetry={query.refetch}
+          style={styles.error}
+        />
         {header}
       </>
     }

@@ -10,7 +10,11 @@ const Wordmark = ({ size = 21 }) => (
     color={colors.goldOnBar}
     allowFontScaling={false}
     numberOfLines={1}
-    style={{ fontSize: size, lineHeight: size * 1.25, letterSpacing: size * 0.17 }}
+    style={{
+      fontSize: size,
+      lineHeight: size * 1.25,
+      letterSpacing: size * 0.17,
+    }}
   >
     KARATLINE
   </Text>

@@ -4,8 +4,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants';
-import { selectQueuedEdits, selectUnsyncedCount } from '../../features/sync/editQueueSlice';
-import { selectHasStorageFailed, selectIsOnline, selectSyncError } from '../../features/sync/syncStatusSlice';
+import {
+  selectQueuedEdits,
+  selectUnsyncedCount,
+} from '../../features/sync/editQueueSlice';
+import {
+  selectHasStorageFailed,
+  selectIsOnline,
+  selectSyncError,
+} from '../../features/sync/syncStatusSlice';
 import { isOfflineError, OFFLINE_MESSAGE } from '../../utils/errors';
 import { formatCount } from '../../utils/format';
 import { Icon, Text } from '../common';

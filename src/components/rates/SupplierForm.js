@@ -30,10 +30,10 @@ const SupplierForm = ({ title, supplier }) => {
     onSave: async values => {
       const body = pickChanges(values, defaultValues);
       if (body.currency && !(await confirmCurrency(body.currency))) {
-return null;
-}
-await updateSupplier({ body }).unwrap();
-return 'Supplier details saved';
+        return null;
+      }
+      await updateSupplier({ body }).unwrap();
+      return 'Supplier details saved';
     },
   });
 

@@ -2,13 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { LINE_ERROR_MESSAGES, getLineName } from '../../features/cart/cartRules';
-import { createCartItems, moveToCart, needsSizeChoice } from '../../features/wishlist/moveToCart';
+import {
+  LINE_ERROR_MESSAGES,
+  getLineName,
+} from '../../features/cart/cartRules';
+import {
+  createCartItems,
+  moveToCart,
+  needsSizeChoice,
+} from '../../features/wishlist/moveToCart';
 import { formatCount } from '../../utils/format';
 import { Button, useConfirm, useToast } from '../common';
 import SizeChoiceSheet from './SizeChoiceSheet';
 
-const describeSkippedItem = item => `${getLineName(item)}: ${LINE_ERROR_MESSAGES[item.errorCode]}`;
+const describeSkippedItem = item =>
+  `${getLineName(item)}: ${LINE_ERROR_MESSAGES[item.errorCode]}`;
 
 /** "Move all to cart" for the wishlist's `designs`; it first asks for the sizes it needs. */
 const MoveAllButton = ({ designs }) => {

@@ -1,6 +1,10 @@
 import { useDispatch } from 'react-redux';
 import NewPasswordFields from '../../components/account/NewPasswordFields';
-import { FormFooter, FormTextField, InlineMessage } from '../../components/common';
+import {
+  FormFooter,
+  FormTextField,
+  InlineMessage,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { changePassword } from '../../features/account/accountThunks';
 import { passwordChangeSchema } from '../../features/account/formSchemas';

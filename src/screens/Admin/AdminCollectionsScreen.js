@@ -2,7 +2,15 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import CollectionRow from '../../components/catalogueAdmin/CollectionRow';
-import { BarButton, Button, EmptyState, IconButton, InlineMessage, QueryList, useToast } from '../../components/common';
+import {
+  BarButton,
+  Button,
+  EmptyState,
+  IconButton,
+  InlineMessage,
+  QueryList,
+  useToast,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { useCollectionOrder } from '../../features/catalogueAdmin/useCollectionOrder';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -46,12 +54,7 @@ const AdminCollectionsScreen = ({ navigation }) => {
 
   const editingParts = {
     title: 'Rearrange',
-    right: (
-      <BarButton
-        label="Cancel"
-        onPress={order.stop}
-      />
-    ),
+    right: <BarButton label="Cancel" onPress={order.stop} />,
     footer: (
       <>
         {order.error && (
@@ -92,18 +95,18 @@ const AdminCollectionsScreen = ({ navigation }) => {
   return (
     <Screen {...(order.isEditing ? editingParts : listingParts)}>
       <QueryList
-query={query}
+        query={query}
         items={order.collections}
         renderItem={renderCollection}
-empty={(
-              <EmptyState
-                icon={Layers}
-                title="No collections yet"
-                message="Collections such as Bridal or Everyday Gold group the designs on your buyers' Home screen."
-                actionLabel="Add your first collection"
-                onAction={addCollection}
-              />
-            )}
+        empty={
+          <EmptyState
+            icon={Layers}
+            title="No collections yet"
+            message="Collections such as Bridal or Everyday Gold group the designs on your buyers' Home screen."
+            actionLabel="Add your first collection"
+            onAction={addCollection}
+          />
+        }
       />
     </Screen>
   );

@@ -6,11 +6,20 @@ import CartDesignCard from '../../components/cart/CartDesignCard';
 import CartFooter from '../../components/cart/CartFooter';
 import ReorderNotice from '../../components/cart/ReorderNotice';
 import SubmissionNotice from '../../components/checkout/SubmissionNotice';
-import { BarButton, EmptyState, List, QueryState, RefreshError } from '../../components/common';
+import {
+  BarButton,
+  EmptyState,
+  List,
+  QueryState,
+  RefreshError,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import SyncNotices from '../../components/layout/SyncNotices';
 import { spacing } from '../../constants';
-import { selectCartDesignIds, selectIsCartLoaded } from '../../features/cart/cartSelectors';
+import {
+  selectCartDesignIds,
+  selectIsCartLoaded,
+} from '../../features/cart/cartSelectors';
 import { useQueueRefresh } from '../../features/sync/useQueueRefresh';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { navigateToHome } from '../../navigation/navigateToTab';

@@ -1,6 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useSelector } from 'react-redux';
-import { BarButton, EmptyState, QueryList, SkeletonRows, useToast } from '../../components/common';
+import {
+  BarButton,
+  EmptyState,
+  QueryList,
+  SkeletonRows,
+  useToast,
+} from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import NotificationCard from '../../components/notifications/NotificationCard';
 import { useNotificationFeed } from '../../features/notifications/useNotificationFeed';
@@ -50,11 +56,11 @@ const NotificationsScreen = ({ navigation }) => {
   return (
     <Screen title="Notifications" right={markAllButton}>
       <QueryList
-query={query}
+        query={query}
         items={items}
         renderItem={renderItem}
         skeleton={<SkeletonRows thumbnailSize={36} />}
-empty={emptyState}
+        empty={emptyState}
       />
     </Screen>
   );

@@ -9,6 +9,8 @@ import {
   createAccountGateway,
   receiveNotifications,
   registerForPush,
+  savePushToken,
+  selectIsPushTokenCleared,
 } from './pushThunks';
 
 // Messages that arrive together cause one refresh.
@@ -20,6 +22,14 @@ const usePushGateway = () => {
   const isActive = useSelector(
     state => selectIsOnline(state) && selectIsForeground(state),
   );
+  const isTokenCleared = useSelector(selectIsPushTokenCleared);
+
+  useEffect(() => {
+    if (isActive && isTokenCleared) {
+      // A failed save is repeated when the app is next active.
+      dispatch(savePushToken(gateway)).catch(noop);
+    }
+  }, [dispatch, gateway, isActive, isTokenCleared]);
 
   useEffect(() => {
     if (!isActive) {

@@ -29,13 +29,22 @@ export const createAccountGateway =
       },
     });
 
+export const savePushToken = gateway => async dispatch => {
+  const body = { pushToken: await gateway.register() };
+  await dispatch(sendMutation(api.endpoints.updateMe, { body }));
+};
+
+/** The server clears the account's token whenever one of its devices is signed out. */
+export const selectIsPushTokenCleared = state =>
+  Boolean(selectPreference(state, 'isPushRegistered')) &&
+  selectUser(state)?.pushToken === null;
+
 /** Asks for permission and saves the push token, once per sign-in. */
 export const registerForPush = gateway => async (dispatch, getState) => {
   if (selectPreference(getState(), 'isPushRegistered')) {
     return;
   }
-  const body = { pushToken: await gateway.register() };
-  await dispatch(sendMutation(api.endpoints.updateMe, { body }));
+  await dispatch(savePushToken(gateway));
   if (selectUser(getState()).notificationsEnabled) {
     await gateway.requestPermission();
   }

@@ -42,6 +42,18 @@ test('the token is saved and permission is requested once per sign-in', async ()
   expect(gateway.requestPermission).toHaveBeenCalledTimes(1);
 });
 
+test('a token that the server cleared is saved again, without a second prompt', async () => {
+  const { server, gateway } = await renderWithGateway();
+  server.buyer.pushToken = null;
+
+  await setIsOnline(false);
+  await setIsOnline(true);
+
+  expect(server.buyer.pushToken).toBe('push-token');
+  expect(server.getRequests('PATCH /me')).toHaveLength(2);
+  expect(gateway.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('the gateway is stopped while the phone is offline', async () => {
   const { gateway } = await renderWithGateway();
   const unsubscribe = jest.fn();

@@ -19,6 +19,8 @@ SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 BACKGROUND_COLOR = (0xF7, 0xF3, 0xEC)
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
+# glibc keeps freed blocks of up to 32 MB for each thread, and returns larger ones to the system.
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 _large_image_lock = threading.Lock()
 
 

@@ -1,4 +1,5 @@
 import { generatePDF } from 'react-native-html-to-pdf';
+import { colors } from '../constants';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { moveToGeneratedPath } from './files';
 
@@ -6,7 +7,7 @@ const A4_POINTS = { width: 595, height: 842 };
 
 // iOS defaults to cream paper, a 10 pt margin and no backgrounds.
 const IOS_PAGE_OPTIONS = {
-  bgColor: '#FFFFFF',
+  bgColor: colors.white,
   padding: 0,
   shouldPrintBackgrounds: true,
 };

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { MAX_LENGTHS } from '../../features/account/formSchemas';
+import { BUSINESS_NAME_INPUT_PROPS } from '../../features/account/inputProps';
 import { supplierSchema } from '../../features/rates/rateRules';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useUpdateSupplierMutation } from '../../store/api';
@@ -45,13 +46,8 @@ const SupplierForm = ({ title, supplier }) => {
     >
       <FormTextField
         {...form.getFieldProps('name', 'phone')}
-        label="Business name"
+        {...BUSINESS_NAME_INPUT_PROPS}
         hint="The name that your buyers know you by."
-        autoCapitalize="words"
-        autoCorrect={false}
-        textContentType="organizationName"
-        maxLength={MAX_LENGTHS.name}
-        hasCounter={false}
       />
       <FormTextField
         {...form.getFieldProps('phone', 'currency')}

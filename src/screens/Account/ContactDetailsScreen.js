@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { FormFooter, FormTextField, TextField } from '../../components/common';
 import Screen from '../../components/layout/Screen';
 import { contactSchema, MAX_LENGTHS } from '../../features/account/formSchemas';
+import { BUSINESS_NAME_INPUT_PROPS } from '../../features/account/inputProps';
 import { selectUser } from '../../features/session/sessionSlice';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useUpdateMeMutation } from '../../store/api';
@@ -34,12 +35,7 @@ const ContactDetailsScreen = () => {
     >
       <FormTextField
         {...form.getFieldProps('businessName', 'contactName')}
-        label="Business name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        textContentType="organizationName"
-        maxLength={MAX_LENGTHS.name}
-        hasCounter={false}
+        {...BUSINESS_NAME_INPUT_PROPS}
       />
       <FormTextField
         {...form.getFieldProps('contactName', 'phone')}
